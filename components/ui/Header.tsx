@@ -1,0 +1,94 @@
+import type { Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '@/constants/theme';
+import { useGoBack } from '@/hooks/layout';
+import { makeStyles } from '@/hooks/theme';
+import { Gradient } from './Gradient';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** By default, the organization. */
+  eyebrow?: string;
+  tone?: 'jobs' | 'map' | 'messages' | 'settings';
+  /** Shows a back button, which leads here if the page was opened from a link. */
+  back?: Href | true;
+  onBack?: () => void;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Header({
+  title,
+  subtitle,
+  eyebrow,
+  tone = 'jobs',
+  back,
+  onBack,
+  actions,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const goBack = useGoBack(back === true || !back ? '/' : back);
+  return (
+    <View style={styles.glow}>
+      <Gradient name={tone} style={[styles.header, { paddingTop: top + space.lg }]}>
+        <View style={[styles.disc, styles.upperDisc]} />
+        <View style={[styles.disc, styles.lowerDisc]} />
+        <View style={styles.line}>
+          {(back || onBack) && (
+            <IconButton icon="arrow-back" label="Back" variant="glass" round onPress={onBack ?? goBack} />
+          )}
+          <View style={styles.words}>
+            {Boolean(eyebrow) && (
+              <Text variant="eyebrow" color="onColorMuted" numberOfLines={1}>
+                {eyebrow}
+              </Text>
+            )}
+            <Text
+              role="heading"
+              aria-level={1}
+              variant="headerTitle"
+              color="onColor"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text variant="meta" weight="medium" color="onColorMuted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+        {children}
+      </Gradient>
+    </View>
+  );
+}
+
+const corners = { borderBottomLeftRadius: radius.header, borderBottomRightRadius: radius.header };
+
+const useStyles = makeStyles((t) => ({
+  glow: { ...corners, zIndex: 1, boxShadow: t.shadows.glow },
+  header: {
+    ...corners,
+    overflow: 'hidden',
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.gutter,
+    gap: space.md,
+  },
+  disc: { position: 'absolute', borderRadius: radius.round, backgroundColor: t.colors.disc },
+  upperDisc: { width: 150, height: 150, top: -60, right: -40 },
+  lowerDisc: { width: 100, height: 100, bottom: -45, left: -35 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 64 },
+  words: { flex: 1 },
+  actions: { flexDirection: 'row', gap: space.sm },
+}));

@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Switch, View } from 'react-native';
+import { space, type Tone } from '@/constants/theme';
+import { makeStyles, useTheme } from '@/hooks/theme';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  hint?: string;
+  value?: string;
+  icon?: IconName;
+  tone?: Tone;
+  left?: ReactNode;
+  right?: ReactNode;
+  onPress?: () => void;
+  toggle?: { value: boolean; onChange: (value: boolean) => void };
+  disabled?: boolean;
+  danger?: boolean;
+}
+
+/** One line of an unpadded Card. */
+export function Row(props: Props): ReactElement {
+  const { label, hint, value, icon, tone, left, right, onPress, toggle, disabled, danger } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const thumb = { thumbColor: colors.onColor, activeThumbColor: colors.onColor };
+  const content = (
+    <>
+      {left ?? (icon && <IconTile icon={icon} tone={disabled ? 'neutral' : danger ? 'danger' : tone} />)}
+      <View style={styles.words}>
+        <Text variant="label" color={disabled ? 'muted' : danger ? 'danger' : 'title'}>
+          {label}
+        </Text>
+        {Boolean(hint) && <Text variant="meta">{hint}</Text>}
+      </View>
+      {Boolean(value) && (
+        <Text variant="meta" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {right}
+      {toggle && (
+        <Switch
+          aria-label={label}
+          value={toggle.value}
+          onValueChange={toggle.onChange}
+          disabled={disabled}
+          trackColor={{ false: colors.fieldEdge, true: colors.accent }}
+          hitSlop={space.md}
+          {...thumb}
+        />
+      )}
+      {onPress && !right && !disabled && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} disabled={disabled} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((t) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 60,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    // The card clips the first row's line.
+    marginTop: -1,
+    borderTopWidth: 1,
+    borderTopColor: t.colors.edge,
+    outlineOffset: -3,
+  },
+  words: { flex: 1 },
+  value: { flexShrink: 1, maxWidth: '45%', textAlign: 'right' },
+}));

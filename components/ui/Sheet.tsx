@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space, type GradientName } from '@/constants/theme';
+import { useIsWide } from '@/hooks/layout';
+import { makeStyles } from '@/hooks/theme';
+import { Gradient } from './Gradient';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  tone?: GradientName;
+  onClose: () => void;
+  onClosed?: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Rises from the bottom on a phone; in the office layout it stands in the middle. */
+export function Sheet({ title, subtitle, tone = 'jobs', footer, children, ...overlay }: Props): ReactElement {
+  const styles = useStyles();
+  const wide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay {...overlay} label={title} placement={wide ? 'center' : 'bottom'}>
+      <View style={[styles.sheet, wide ? styles.floating : { paddingBottom: bottom }]}>
+        <Gradient name={tone} style={styles.band}>
+          <View style={styles.words}>
+            <Text role="heading" aria-level={2} variant="dialogTitle" color="onColor" numberOfLines={2}>
+              {title}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text variant="meta" color="onColorMuted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          <IconButton icon="close" label="Close" variant="glass" round onPress={overlay.onClose} />
+        </Gradient>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles((t) => ({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: t.colors.page,
+  },
+  floating: { borderRadius: radius.sheet, boxShadow: t.shadows.float },
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.lg,
+  },
+  words: { flex: 1 },
+  content: { padding: space.gutter, gap: space.lg },
+  footer: { padding: space.gutter, paddingTop: space.sm, gap: space.sm },
+}));

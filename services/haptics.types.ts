@@ -1,0 +1,1 @@
+export type Haptics = Record<'light' | 'medium' | 'success' | 'error', () => void>;
