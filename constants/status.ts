@@ -1,9 +1,9 @@
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
-import type { JobStatus } from '@/domain/job';
+import type { Status } from '@/domain/vocabulary';
 
 /** A status always shows its word and icon as well as its colour. */
-export const STATUS_LOOK: Record<JobStatus, { label: string; tone: Tone; icon: IconName }> = {
+export const STATUS_LOOK: Record<Status, { label: string; tone: Tone; icon: IconName }> = {
   Unassigned: { label: 'Unassigned', tone: 'neutral', icon: 'ellipse-outline' },
   Assigned: { label: 'Assigned', tone: 'accent', icon: 'person' },
   Accepted: { label: 'Accepted', tone: 'messaging', icon: 'thumbs-up' },

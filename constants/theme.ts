@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 import { STATUS_LOOK } from '@/constants/status';
-import type { JobStatus } from '@/domain/job';
+import type { Status } from '@/domain/vocabulary';
 
 export type Scheme = 'dark' | 'light';
 export type Tone = 'accent' | 'success' | 'warning' | 'danger' | 'messaging' | 'teal' | 'neutral';
@@ -120,7 +120,7 @@ export interface Theme {
   gradients: typeof darkGradients;
   type: typeof type;
   shadows: { card: string; glow: string; float: string };
-  status: Record<JobStatus, string>;
+  status: Record<Status, string>;
   tint(tone: Tone): { color: string; fill: string; edge: string };
 }
 
