@@ -3,6 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The barcode decoder.
+config.resolver.assetExts.push('wasm');
+
 // expo-router's native tabs, which the app does not use, would bring 17 MB of Material Symbols fonts.
 const UNUSED = /^(expo-symbols|@expo-google-fonts\/material-symbols)(\/|$)/;
 
