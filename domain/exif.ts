@@ -1,0 +1,36 @@
+/** What an imported photo says of itself. It is kept apart from what the app observed. */
+export interface ExifClaims {
+  /** "2022-08-14T14:12:31+03:00", or without the offset where the camera wrote none. */
+  exifAt: string | null;
+  exifLat: number | null;
+  exifLng: number | null;
+}
+
+export const NO_EXIF: ExifClaims = { exifAt: null, exifLat: null, exifLng: null };
+
+function timeOf(time: unknown, offset: unknown): string | null {
+  const parts = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/.exec(String(time));
+  if (!parts) return null;
+  const local = `${parts[1]}-${parts[2]}-${parts[3]}T${parts[4]}`;
+  if (Number.isNaN(Date.parse(`${local}Z`))) return null;
+  return local + (/^[+-]\d\d:\d\d$/.test(String(offset)) ? offset : '');
+}
+
+/** A file holds degrees, minutes and seconds. iOS gives unsigned decimal degrees, and Android signed ones. */
+function degreesOf(value: unknown, side: unknown, limit: number): number | null {
+  const parts: unknown[] = Array.isArray(value) ? value : [value];
+  if (parts.length === 0 || !parts.every((part) => typeof part === 'number')) return null;
+  const degrees = parts.reduce((sum, part, index) => sum + part / 60 ** index, 0);
+  if (!(Math.abs(degrees) <= limit)) return null;
+  return Number((side === 'S' || side === 'W' ? -Math.abs(degrees) : degrees).toFixed(7)) || 0;
+}
+
+/** Takes tags by their names in the EXIF standard. Cameras without a fix write zeros, which is no position. */
+export function exifClaims(tags: Record<string, unknown> | null | undefined): ExifClaims {
+  if (!tags) return NO_EXIF;
+  const exifAt = timeOf(tags.DateTimeOriginal, tags.OffsetTimeOriginal);
+  const exifLat = degreesOf(tags.GPSLatitude, tags.GPSLatitudeRef, 90);
+  const exifLng = degreesOf(tags.GPSLongitude, tags.GPSLongitudeRef, 180);
+  const placed = exifLat !== null && exifLng !== null && (exifLat !== 0 || exifLng !== 0);
+  return placed ? { exifAt, exifLat, exifLng } : { ...NO_EXIF, exifAt };
+}

@@ -1,0 +1,40 @@
+import { useCameraPermissions, type CameraView } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
+import { AppState, Linking } from 'react-native';
+import { imaging } from '@/services/imaging';
+import { cameraPhoto } from '@/services/photos';
+import type { CameraControl, CameraStatus } from './camera.types';
+
+export function useCamera(): CameraControl<CameraView> {
+  const view = useRef<CameraView>(null);
+  const [permission, request, recheck] = useCameraPermissions({ request: true });
+  const [lens, setLens] = useState<CameraStatus>('starting');
+  const [torch, setTorch] = useState(false);
+
+  // The user may come back from the system's settings having allowed it.
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', (state) => state === 'active' && void recheck());
+    return () => listener.remove();
+  }, [recheck]);
+
+  const denied = permission?.status === 'denied';
+  return {
+    view,
+    allowed: Boolean(permission?.granted),
+    status: denied ? 'denied' : lens,
+    report: setLens,
+    hasTorch: true,
+    torch,
+    setTorch,
+    retry() {
+      setLens('starting');
+      if (denied) void (permission.canAskAgain ? request() : Linking.openSettings());
+    },
+    async take() {
+      const { uri } = await view.current!.takePictureAsync({ quality: 0.95, exif: false });
+      const jpeg = await imaging.toJpeg(uri);
+      imaging.dispose(uri);
+      return cameraPhoto(jpeg);
+    },
+  };
+}

@@ -1,0 +1,15 @@
+/** A file as the user chose it: `file://` on phones, `blob:` in a browser. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+  /** EXIF tags, where the system's picker gives them. */
+  exif?: Record<string, unknown> | null;
+}
+
+export interface Pickers {
+  /** Empty if the user cancels. */
+  pickPhotos(options?: { multiple?: boolean }): Promise<PickedFile[]>;
+  pickDocuments(): Promise<PickedFile[]>;
+  /** The photos that were chosen while Android had ended the app behind its picker. They are given once. */
+  recoverPhotos(): Promise<PickedFile[]>;
+}
