@@ -1,0 +1,3 @@
+import { singleTab } from './singleTab';
+
+export const tabs = singleTab();
