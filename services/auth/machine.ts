@@ -1,0 +1,288 @@
+import { createStore } from 'zustand/vanilla';
+import type { CredentialInput, Grant } from '@/domain/auth';
+import type { Access } from './device.types';
+import type { Session, SessionDependencies, SessionState, TokenRequest } from './machine.types';
+import { ApiFailure, isTokenRefusal, refused, unreachable, type TokenRefusal } from './transport';
+import { openVault, type Credential, type Profile } from './vault';
+
+const EXPIRY_MARGIN_MS = 30_000;
+const OTHER_TAB_MS = 1000;
+const REVOKE_RETRY_MS = 15_000;
+const KEYCHAIN_TRIES = 3;
+/** Keeps the keychain entry small. A session that falls off the list ends by disuse. */
+const REMEMBERED_SIGN_OUTS = 4;
+
+/** Storage is the truth and the store mirrors it. Every change to storage is made inside `device.exclusive`. */
+export function createSession({ clock, device, transport }: SessionDependencies): Session {
+  const vault = openVault(device);
+  const store = createStore<SessionState>(() => ({
+    status: 'loading',
+    user: null,
+    sessionId: null,
+    serverUrl: '',
+    lapsed: null,
+  }));
+  const cleanups = new Set<(userId: string) => unknown>();
+  let access: Access | null = null;
+  let started: Promise<void> | undefined;
+  let refreshing: { sessionId: string; token: Promise<string> } | undefined;
+  let underWay: AbortController | undefined;
+  let heardFromTab: (() => void) | undefined;
+  let cancelRevokeRetry: (() => void) | undefined;
+  let knownRotation = Infinity;
+  let keychainFailures = 0;
+  let changes = 0;
+
+  function show(profile: Profile | null): void {
+    changes += 1;
+    const live = profile && !profile.lapsed ? profile : null;
+    if (!live) access = null;
+    store.setState(({ serverUrl, user }) => ({
+      status: live ? 'signedIn' : 'signedOut',
+      user: JSON.stringify(user) === JSON.stringify(live?.user) ? user : (live?.user ?? null),
+      sessionId: live?.sessionId ?? null,
+      serverUrl: live?.serverUrl ?? serverUrl,
+      lapsed: profile?.lapsed ? { user: profile.user, reason: profile.lapsed } : null,
+    }));
+  }
+
+  async function publish(profile: Profile | null): Promise<void> {
+    await vault.profile.write(profile);
+    show(profile);
+    device.tellTabs({ access });
+  }
+
+  async function mirrorStorage(): Promise<void> {
+    const before = changes;
+    const profile = await vault.profile.read();
+    if (changes === before) show(profile);
+  }
+
+  async function keep(credential: Credential): Promise<void> {
+    const others = ((await vault.credentials.read()) ?? []).filter((one) => one.sessionId !== credential.sessionId);
+    await vault.credentials.write([credential, ...others.slice(0, REMEMBERED_SIGN_OUTS)]);
+  }
+
+  function proofOf({ refreshToken, sessionId }: Credential): CredentialInput {
+    return device.usesCookie ? { cookie: true, sessionId } : { refreshToken };
+  }
+
+  /** A call made while holding the lock, which a sign-out may cut short. */
+  function post<Reply>(url: string, body: unknown): Promise<Reply> {
+    underWay = new AbortController();
+    return transport<Reply>({ method: 'POST', url, body, signal: underWay.signal });
+  }
+
+  async function requestGrant(url: string, body: unknown): Promise<Grant> {
+    const grant = await post<Partial<Grant> | undefined>(url, body);
+    if (!grant?.accessToken || !grant.user?.id || !(device.usesCookie || grant.refreshToken)) throw unreachable();
+    return grant as Grant;
+  }
+
+  async function adopt(grant: Grant, serverUrl: string, rotation: number): Promise<string> {
+    const { sessionId, refreshToken, accessToken: token, expiresIn } = grant;
+    await keep({ sessionId, serverUrl, refreshToken, rotation });
+    access = { sessionId, token, rotation, usableUntil: clock.now() + expiresIn * 1000 - EXPIRY_MARGIN_MS };
+    knownRotation = rotation;
+    return token;
+  }
+
+  /** Ends every session that has a credential but no profile: an offline sign-out, or tokens that outlived a reinstall. */
+  async function revokeLeftovers(): Promise<void> {
+    const leftovers = await device.exclusive(async () => {
+      const profile = await vault.profile.read();
+      const all = (await vault.credentials.read()) ?? [];
+      knownRotation = Math.min(knownRotation, all[0]?.rotation ?? Infinity);
+      return all.filter((one) => one.sessionId !== profile?.sessionId || profile.lapsed);
+    });
+    const outcomes = await Promise.allSettled(
+      leftovers.map(async (leftover) => {
+        const url = `${leftover.serverUrl}/auth/signout`;
+        const tell = (): Promise<void> => transport({ method: 'POST', url, body: proofOf(leftover) });
+        // The reply clears the cookie, so it must not cross a sign-in that sets a new one.
+        await (device.usesCookie ? device.exclusive(tell) : tell());
+        await device.exclusive(() => forget(leftover.sessionId));
+      }),
+    );
+    cancelRevokeRetry?.();
+    if (outcomes.some(({ status }) => status === 'rejected')) cancelRevokeRetry = clock.after(REVOKE_RETRY_MS, tidy);
+  }
+
+  function tidy(): void {
+    revokeLeftovers().catch(() => undefined);
+  }
+
+  async function forget(sessionId: string): Promise<void> {
+    const rest = ((await vault.credentials.read()) ?? []).filter((one) => one.sessionId !== sessionId);
+    await vault.credentials.write(rest.length ? rest : null);
+  }
+
+  function usable(sessionId: string, request: TokenRequest): string | null {
+    const fits = access?.sessionId === sessionId && access.token !== request.refused;
+    return access && fits && clock.now() < access.usableUntil ? access.token : null;
+  }
+
+  async function lapse(profile: Profile, reason: TokenRefusal): Promise<never> {
+    await publish({ ...profile, lapsed: reason });
+    await forget(profile.sessionId);
+    throw refused(reason);
+  }
+
+  async function readCredential(profile: Profile): Promise<Credential | undefined> {
+    try {
+      const all = await vault.credentials.read();
+      keychainFailures = 0;
+      return all?.find((one) => one.sessionId === profile.sessionId);
+    } catch {
+      // Nothing is deleted. If it stays shut the user is offered Sign-in, and the next wake tries it again.
+      keychainFailures += 1;
+      if (keychainFailures >= KEYCHAIN_TRIES) show({ ...profile, lapsed: 'unauthenticated' });
+      throw unreachable('Unlock this device to continue.');
+    }
+  }
+
+  async function refresh(sessionId: string, request: TokenRequest): Promise<string> {
+    const profile = await vault.profile.read();
+    if (profile?.sessionId !== sessionId || profile.lapsed) {
+      show(profile);
+      throw refused('sessionEnded');
+    }
+    const credential = await readCredential(profile);
+    if (!credential) return lapse(profile, 'unauthenticated');
+
+    if (device.usesCookie && credential.rotation > knownRotation) {
+      // Another tab has just refreshed, and its token is on the way here.
+      await new Promise<void>((resolve) => {
+        heardFromTab = resolve;
+        clock.after(OTHER_TAB_MS, resolve);
+      });
+    }
+    const shared = usable(sessionId, request);
+    if (shared) return shared;
+
+    // Stored first: if the reply is lost, only the same id can have the same answer again.
+    const requestId = credential.requestId ?? device.randomId();
+    await keep({ ...credential, requestId });
+    const userBefore = store.getState().user;
+    let grant: Grant;
+    try {
+      grant = await requestGrant(`${profile.serverUrl}/auth/refresh`, { ...proofOf(credential), requestId });
+    } catch (error) {
+      if (isTokenRefusal(error)) return lapse(profile, error.code);
+      throw error;
+    }
+    const token = await adopt(grant, profile.serverUrl, credential.rotation + 1);
+    const { user } = store.getState();
+    await publish({ ...profile, user: user?.id === grant.user.id && user !== userBefore ? user : grant.user });
+    return token;
+  }
+
+  /** Callers must not take a failed refresh for a refusal of their own request. */
+  function asTemporary(error: unknown): never {
+    if (!(error instanceof ApiFailure)) throw unreachable('This device’s storage is not available.');
+    throw isTokenRefusal(error) || error.status >= 429 ? error : unreachable(error.message);
+  }
+
+  async function accessToken(request: TokenRequest = {}): Promise<string> {
+    if (store.getState().status === 'loading') await start();
+    const { sessionId, user } = store.getState();
+    if (!sessionId || (request.userId ?? user?.id) !== user?.id) throw refused('unauthenticated');
+    const ready = usable(sessionId, request);
+    if (ready) return ready;
+
+    if (refreshing?.sessionId !== sessionId) {
+      const token = device
+        .exclusive(() => refresh(sessionId, request))
+        .catch(asTemporary)
+        .finally(() => {
+          if (refreshing?.token === token) refreshing = undefined;
+        });
+      refreshing = { sessionId, token };
+    }
+    return refreshing.token;
+  }
+
+  async function resume(): Promise<void> {
+    try {
+      await mirrorStorage();
+    } catch {
+      if (store.getState().status === 'loading') show(null);
+    }
+    tidy();
+  }
+
+  function start(): Promise<void> {
+    return (started ??= (async () => {
+      device.onWake(resume);
+      device.onTabNews((news) => {
+        if (news.access && (news.access.sessionId !== access?.sessionId || news.access.rotation > access.rotation)) {
+          access = news.access;
+          knownRotation = access.rotation;
+          heardFromTab?.();
+        }
+        mirrorStorage().catch(() => undefined);
+      });
+      store.setState({ serverUrl: (await vault.serverUrl.read().catch(() => null)) ?? device.defaultServerUrl() });
+      await resume();
+    })());
+  }
+
+  return {
+    store,
+    start,
+    accessToken,
+
+    async signIn(proof) {
+      await start();
+      await device.exclusive(async () => {
+        const { serverUrl } = store.getState();
+        const body = { ...proof, deviceName: device.name(), cookie: device.usesCookie };
+        const grant = await requestGrant(`${serverUrl}/auth/verify`, body);
+        // An entry that can no longer be read would block every later write.
+        await vault.credentials.read().catch(() => vault.credentials.write(null));
+        await adopt(grant, serverUrl, 0);
+        await publish({ sessionId: grant.sessionId, serverUrl, user: grant.user });
+      });
+      tidy();
+    },
+
+    async signOut() {
+      const { user } = store.getState();
+      if (!user) return;
+      underWay?.abort();
+      await device.exclusive(async () => {
+        const profile = await vault.profile.read();
+        if (profile && profile.user.id !== user.id) show(profile);
+        else await publish(null);
+        await Promise.allSettled([...cleanups].map(async (cleanup) => cleanup(user.id)));
+      });
+      tidy();
+    },
+
+    setUser(user) {
+      if (store.getState().user?.id !== user.id) return;
+      changes += 1;
+      store.setState({ user });
+      const save = async (): Promise<void> => {
+        const profile = await vault.profile.read();
+        const latest = store.getState().user;
+        if (!latest || profile?.user.id !== latest.id) return;
+        await vault.profile.write({ ...profile, user: latest });
+        device.tellTabs({ access });
+      };
+      // The next refresh stores it if this fails.
+      device.exclusive(save).catch(() => undefined);
+    },
+
+    async setServerUrl(serverUrl) {
+      if (store.getState().status === 'signedIn') return;
+      await vault.serverUrl.write(serverUrl);
+      store.setState({ serverUrl });
+    },
+
+    onSignOut(cleanup) {
+      cleanups.add(cleanup);
+      return () => cleanups.delete(cleanup);
+    },
+  };
+}
