@@ -1,0 +1,69 @@
+/** What may weaken a capture as proof, in plain words. Flags inform; they never reject or rewrite. */
+import type { LocationRecord } from './captureRecords';
+import { LIMITS } from './limits';
+import { countOf } from './text';
+import type { Flag, NoLocationCause } from './vocabulary';
+
+export type FlaggedCapture = Pick<LocationRecord, 'flags' | 'late'> &
+  Partial<Pick<LocationRecord, 'accuracyM' | 'clockOffsetMs' | 'noLocationCause' | 'noLocationNote'>>;
+
+export interface FlagDescription {
+  id: Flag | 'late';
+  label: string;
+  detail: string;
+}
+
+export const NO_LOCATION_REASONS: Record<NoLocationCause, string> = {
+  denied: 'Location permission was not given.',
+  servicesOff: 'Location services were off.',
+  timedOut: 'The device found no position in time.',
+  skipped: 'It was saved without waiting for a position.',
+  interrupted: 'The app was closed before it had a position.',
+};
+
+/** "±12 m". Rounded up, so that it never claims more than was measured. */
+export function formatAccuracy(accuracyM: number): string {
+  return `±${Math.ceil(accuracyM).toLocaleString('en-US')} m`;
+}
+
+function formatSpan(ms: number): string {
+  const minutes = Math.round(ms / 60_000);
+  if (minutes < 120) return countOf(minutes, 'minute');
+  return minutes < 2880 ? countOf(Math.round(minutes / 60), 'hour') : countOf(Math.round(minutes / 1440), 'day');
+}
+
+const WORDS: Record<FlagDescription['id'], [label: string, detail: (capture: FlaggedCapture) => string]> = {
+  noLocation: [
+    'No location',
+    ({ noLocationCause, noLocationNote }) =>
+      (noLocationCause ? NO_LOCATION_REASONS[noLocationCause] : 'No position was recorded.') +
+      (noLocationNote ? ` Explanation given: “${noLocationNote}”` : ''),
+  ],
+  lowAccuracy: [
+    'Low accuracy',
+    ({ accuracyM }) =>
+      `The position${accuracyM ? `, at ${formatAccuracy(accuracyM)},` : ''} is less exact than ${LIMITS.goodAccuracyM} m.`,
+  ],
+  approximate: ['Approximate location', () => 'The device was set to share only its general area.'],
+  mocked: ['Mock location', () => 'The device reported that an app, not its own sensors, supplied this position.'],
+  clockSkew: [
+    'Device clock off',
+    ({ clockOffsetMs }) =>
+      clockOffsetMs && Math.abs(clockOffsetMs) > LIMITS.clockSkewMs
+        ? `The device’s clock was ${formatSpan(Math.abs(clockOffsetMs))} ${clockOffsetMs > 0 ? 'ahead of' : 'behind'} the server’s.`
+        : `The device’s clock was off by more than ${formatSpan(LIMITS.clockSkewMs)}.`,
+  ],
+  implausibleTravel: [
+    'Implausible travel',
+    () => 'No airliner could cover the distance between this and another capture by the same person in the time.',
+  ],
+  jobChanged: ['Job changed since', () => 'The job’s address or expected code differs from what the device showed.'],
+  unsigned: ['Unsigned', () => 'It came from a signed-in session, but with no device signature.'],
+  unverified: ['Signature not verified', () => 'Its device signature does not match what was received.'],
+  late: ['Late arrival', () => 'It reached the server after the job had moved on, and changed no status.'],
+};
+
+export function describeFlags(capture: FlaggedCapture): FlagDescription[] {
+  const ids: FlagDescription['id'][] = capture.late ? [...capture.flags, 'late'] : capture.flags;
+  return ids.map((id) => ({ id, label: WORDS[id][0], detail: WORDS[id][1](capture) }));
+}

@@ -1,0 +1,44 @@
+import { getLocales } from 'expo-localization';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { distanceM, pointOf } from '@/domain/geo';
+import type { Job } from '@/domain/job';
+import { formatAge } from '@/domain/time';
+import { locateMe, ownPositionStore, watchPermission, type OwnPosition } from '@/services/location';
+import { formatDistance, unitFor } from '@/services/location/distance';
+
+export { openLocationSettings } from '@/services/location';
+export { isPoor } from '@/services/location/search';
+
+const AGE_TICK_MS = 30_000;
+
+export function useLocationPermission(): OwnPosition['permission'] {
+  useEffect(watchPermission, []);
+  return useStore(ownPositionStore, (state) => state.permission);
+}
+
+/** The newest fix that the device holds. Only `locateMe` reads a new one. */
+export function useOwnPosition(): OwnPosition & { age: string | null; locateMe: typeof locateMe } {
+  const { fix, locating } = useStore(ownPositionStore);
+  const permission = useLocationPermission();
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    if (!fix) return undefined;
+    const timer = setInterval(() => setNow(Date.now()), AGE_TICK_MS);
+    return () => clearInterval(timer);
+  }, [fix]);
+  return { fix, permission, locating, age: fix && formatAge(now - fix.heldSince), locateMe };
+}
+
+/** In miles or kilometres, as the device's locale has it. */
+export function localDistance(metres: number): string {
+  return formatDistance(metres, unitFor(getLocales()[0]));
+}
+
+/** "1.2 mi"; "~3.4 km" to an approximate pin; a dash with no fix or no pin. */
+export function useDistanceTo(job: Pick<Job, 'lat' | 'lng' | 'pinPrecision'>): string {
+  const fix = useStore(ownPositionStore, (state) => state.fix);
+  const pin = pointOf(job);
+  if (!fix || !pin) return '—';
+  return `${job.pinPrecision === 'manual' ? '' : '~'}${localDistance(distanceM(fix, pin))}`;
+}

@@ -1,0 +1,57 @@
+/** Stores an attempt, scan or evidence at once, and seals it when its position is known. */
+import { randomUUID } from 'expo-crypto';
+import type { CaptureContent, Position } from '@/domain/capture';
+import type { CaptureKind } from '@/domain/vocabulary';
+import type { Locator, Moment } from '@/services/location/locator';
+import { outbox } from '@/services/queue';
+
+type NewEntry = Parameters<typeof outbox.add>[0];
+
+export type NewCapture = {
+  [Kind in CaptureKind]: { kind: Kind; content: Omit<CaptureContent<Kind>, 'sha256'> };
+}[CaptureKind] &
+  Pick<NewEntry, 'file' | 'dependsOn'> & {
+    id?: string;
+    /** From an earlier `mark`; by default, now. */
+    moment?: Moment;
+    /** Keeps the item unsealed until `releaseCapture`, so that its caption can still change. */
+    hold?: boolean;
+  };
+
+export interface SavedCapture {
+  id: string;
+  /** Settles once the item has its position, or its reason for having none. */
+  sealed: Promise<void>;
+}
+
+const heldBack = new Map<string, Promise<Position>>();
+
+export const newCaptureId = (): string => randomUUID();
+
+export async function saveCapture(locator: Locator, jobId: string, capture: NewCapture): Promise<SavedCapture> {
+  const { kind, content, file, dependsOn, hold = false, id = newCaptureId() } = capture;
+  const { at, position, settled } = capture.moment ?? locator.mark(kind === 'attempt' ? 'form' : 'shot');
+  const input = { ...content, ...position, id, at, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone };
+  const sealedNow = position !== null && !hold;
+  await outbox.add({ kind, jobId, input, file, dependsOn, sealed: sealedNow } as NewEntry);
+  if (sealedNow) return { id, sealed: Promise.resolve() };
+
+  const written = settled.then((found) => (hold ? outbox.amend(id, found) : outbox.seal(id, found)));
+  // The item is stored either way: one that could not be written to is sealed at the next launch.
+  const sealed = written.then(
+    () => undefined,
+    () => undefined,
+  );
+  if (hold)
+    heldBack.set(
+      id,
+      sealed.then(() => settled),
+    );
+  return { id, sealed };
+}
+
+export async function releaseCapture(id: string): Promise<void> {
+  const position = heldBack.get(id);
+  heldBack.delete(id);
+  if (position) await outbox.seal(id, await position);
+}

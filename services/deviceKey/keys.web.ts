@@ -1,0 +1,24 @@
+import { createStore, get, update } from 'idb-keyval';
+import type { LoadKey } from './keys.types';
+
+// A database of its own, which signing out does not clear.
+const store = createStore('device-keys', 'keys');
+
+const toHex = (bytes: ArrayBuffer): string =>
+  Array.from(new Uint8Array(bytes), (byte) => byte.toString(16).padStart(2, '0')).join('');
+
+async function createPair(userId: string): Promise<CryptoKeyPair> {
+  let pair = await crypto.subtle.generateKey({ name: 'ECDSA', namedCurve: 'P-256' }, false, ['sign']);
+  // Another tab may have stored one meanwhile.
+  await update<CryptoKeyPair>(userId, (stored) => (pair = stored ?? pair), store);
+  return pair;
+}
+
+export const loadKey: LoadKey = async (userId) => {
+  const { publicKey, privateKey } = (await get<CryptoKeyPair>(userId, store)) ?? (await createPair(userId));
+  return {
+    publicKey: toHex(await crypto.subtle.exportKey('raw', publicKey)),
+    sign: async (text) =>
+      toHex(await crypto.subtle.sign({ name: 'ECDSA', hash: 'SHA-256' }, privateKey, new TextEncoder().encode(text))),
+  };
+};
