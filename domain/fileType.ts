@@ -58,12 +58,17 @@ const FITTING: Record<FileType, RegExp> = {
   'image/png': /\.png$/i,
 };
 
-/** A name that is safe on any disk and whose extension tells the truth, so that a saved file opens as what it is. */
-export function nameForType(name: string, type: FileType): string {
-  const safe = name
+/** Without what a disk refuses, or what would make a name read as another. */
+export function safeFileName(name: string): string {
+  return name
     .replace(/[\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu, '')
     .replace(/[\\/:*?"<>|]/g, '_')
     .trim();
+}
+
+/** A safe name whose extension tells the truth, so that a saved file opens as what it is. */
+export function nameForType(name: string, type: FileType): string {
+  const safe = safeFileName(name);
   const extension = FITTING[type].exec(safe)?.[0] ?? `.${EXTENSIONS[type]}`;
   const stem = safe.replace(/\.(pdf|jpe?g|png|hei[cf]|webp|gif|avif|bmp)$/i, '').replace(/^\.+/, '');
   return `${withinBytes(stem, 240) || 'file'}${extension}`;
