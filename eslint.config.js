@@ -38,7 +38,7 @@ const layerRules = Object.entries(LAYERS).map(([layer, allowed]) => {
 const message = 'Hermes lacks this.';
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'data', '.expo', '.cache', 'android', 'ios', 'test-results'] },
+  { ignores: ['assets/generated', 'dist', 'data', '.expo', '.cache', 'android', 'ios', 'test-results'] },
   expo,
   {
     // The type checker covers these, and knows about platform suffixes.

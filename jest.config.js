@@ -5,9 +5,13 @@ const project = (platform) => ({
   testMatch: ['**/*.test.{ts,tsx}'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@noble))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@noble|supercluster|kdbush))',
     '/node_modules/react-native-reanimated/plugin/',
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  globalSetup: '<rootDir>/tests/support/globalSetup.ts',
+  projects: [project('ios'), project('android')],
+  testTimeout: 60_000,
+};

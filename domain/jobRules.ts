@@ -79,6 +79,26 @@ export function signerOf(job: Pick<JobFacts, 'attempts' | 'assigneeId'>): string
   return servingAttempt(job.attempts)?.byUserId ?? job.assigneeId;
 }
 
+/** The states that attempts take a job through. One on an Assigned job implies acceptance. */
+export function pathAfterAttempts(status: Status, attempts: Pick<Attempt, 'outcome'>[]): Status[] {
+  const path: Status[] = status === 'Assigned' ? ['Accepted', 'InProgress'] : ['InProgress'];
+  return attempts.some(({ outcome }) => SERVED_OUTCOMES.includes(outcome)) ? [...path, 'Served'] : path;
+}
+
+/** The state that is left when an attempt is voided. */
+export function statusWithout(job: JobFacts & { history: HistoryEntry[] }, attemptId: string): Status {
+  const rest = { ...job, attempts: job.attempts.filter(({ id }) => id !== attemptId) };
+  if (job.status === 'Served' && servingAttempt(rest.attempts)) return 'Served';
+  if (job.status === 'NonServed' && !nonServedObstacle(rest)) return 'NonServed';
+  if (job.status !== 'InProgress' && !AWAITING_AFFIDAVIT.includes(job.status)) return job.status;
+  let started = false;
+  for (const { event } of job.history) {
+    if (event.type === 'assigned') started = false;
+    if (event.type === 'status' && event.cause === 'start') started = true;
+  }
+  return started || hasAttempted(rest, job.assigneeId) ? 'InProgress' : 'Accepted';
+}
+
 interface Rule {
   who: (person: Person, job: JobFacts) => boolean;
   when: readonly Status[];

@@ -12,7 +12,7 @@ export const LIMITS = {
   addressChars: 500,
   noteChars: 10_000,
   barcodeChars: 8000,
-  capturesPerJob: 5000,
+  historyEntriesPerJob: 20_000,
   goodAccuracyM: 100,
   clockSkewMs: 5 * 60_000,
   nonServedAttempts: 3,

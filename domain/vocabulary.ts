@@ -12,6 +12,11 @@ export type ThemeChoice = (typeof THEMES)[number];
 
 export const FORMER_USER = 'Former user';
 
+/** A deleted account has neither a name nor an address. */
+export function nameOf({ displayName, email }: { displayName: string | null; email: string | null }): string {
+  return displayName || email || FORMER_USER;
+}
+
 export const STATUSES = [
   'Unassigned',
   'Assigned',

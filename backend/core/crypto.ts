@@ -1,0 +1,31 @@
+import { createPublicKey, hash, sign, verify, type KeyObject } from 'node:crypto';
+
+export const sha256 = (data: string | Uint8Array): string => hash('sha256', data);
+
+/** Of a device's key or the server's: the SHA-256 of the uncompressed P-256 point. */
+export const fingerprintOf = (publicKeyHex: string): string => sha256(Buffer.from(publicKeyHex, 'hex'));
+
+/** What precedes the point in the SPKI form of any P-256 key. */
+const SPKI_PREFIX = '3059301306072a8648ce3d020106082a8648ce3d030107034200';
+const dsaEncoding = 'ieee-p1363';
+
+export function publicKeyHexOf(privateKey: KeyObject): string {
+  return createPublicKey(privateKey).export({ format: 'der', type: 'spki' }).toString('hex').slice(SPKI_PREFIX.length);
+}
+
+export function signText(key: KeyObject, text: string): string {
+  return sign('sha256', Buffer.from(text), { key, dsaEncoding }).toString('hex');
+}
+
+/** False too for a key that is not a point on the curve. */
+export function verifyText(publicKeyHex: string, text: string, signatureHex: string): boolean {
+  try {
+    const key = createPublicKey({ key: Buffer.from(SPKI_PREFIX + publicKeyHex, 'hex'), format: 'der', type: 'spki' });
+    return (
+      /^[0-9a-f]{128}$/.test(signatureHex) &&
+      verify('sha256', Buffer.from(text), { key, dsaEncoding }, Buffer.from(signatureHex, 'hex'))
+    );
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,35 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'winston';
+import type { DatabaseHandle } from './database';
+import { openPostgresBus } from './postgresBus';
+import type { Database } from './schema';
+
+/** Any number that other programs on this database are unlikely to lock. */
+const SETUP_LOCK = 0x70736a;
+
+export function openPostgres(connectionString: string, log: Logger): DatabaseHandle {
+  const types = new pg.TypeOverrides();
+  // Counts and sizes are numbers on SQLite, and far below 2^53.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const options = { connectionString, types, connectionTimeoutMillis: 5000, keepAlive: true };
+  const pool = new pg.Pool(options);
+  // A lost connection fails the query that is using it; unheard, its error event would end the process.
+  pool.on('error', (error) => log.warn('A database connection was lost.', { error }));
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  const db = new Kysely<Database>({ dialect: new PostgresDialect({ pool }) });
+  return {
+    dialect: 'postgres',
+    db,
+    transact: (work) => db.transaction().execute(work),
+    exclusively: (work) =>
+      db.transaction().execute(async (tx) => {
+        await sql`select pg_advisory_xact_lock(${SETUP_LOCK})`.execute(tx);
+        return work(tx);
+      }),
+    snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+    openBus: () => openPostgresBus(options, log),
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,3 @@
+import type { Migration } from '@/backend/core/migrate';
+
+export const up: Migration = async () => {};

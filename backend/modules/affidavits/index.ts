@@ -1,0 +1,3 @@
+import type { Module } from '@/backend/core/route';
+
+export const affidavits: Module = { name: 'Affidavits', routes: [] };

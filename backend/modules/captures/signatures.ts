@@ -1,0 +1,27 @@
+import type { Member, Tx } from '@/backend/core/context';
+import { fingerprintOf, verifyText } from '@/backend/core/crypto';
+import { AppError } from '@/backend/core/errors';
+import type { Envelope } from '@/domain/capture';
+
+/** Gives the id of the device key that signed a statement, or null. A key is bound to whoever first proves to hold it. */
+export async function verifiedDevice(
+  tx: Tx,
+  actor: Member,
+  statement: string,
+  { publicKey, signature }: Envelope,
+): Promise<string | null> {
+  if (!publicKey || !signature) return null;
+  const id = fingerprintOf(publicKey);
+  const known = await tx.db.selectFrom('deviceKeys').select('userId').where('id', '=', id).executeTakeFirst();
+  if (known && known.userId !== actor.id) throw new AppError('wrongSigner');
+  if (!verifyText(publicKey, statement, signature)) return null;
+  if (!known) {
+    const name = tx.db.selectFrom('sessions').select('deviceName').where('id', '=', actor.sessionId);
+    await tx.db
+      .insertInto('deviceKeys')
+      .values({ id, userId: actor.id, publicKey, name, firstSeenAt: tx.now })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  return id;
+}
