@@ -6,7 +6,7 @@ import type { Bytes, Files } from './files.types';
 /** Resolved at each use, because iOS moves the documents folder when the app is updated. */
 const stored = (path: string): File => new File(Paths.document, 'outbox', path);
 
-function removeIfThere(target: File | Directory): void {
+export function removeIfThere(target: File | Directory): void {
   if (target.exists) target.delete();
 }
 

@@ -1,7 +1,8 @@
 /** The life of an entry in storage: added, amended, sealed, then receipted or discarded. */
+import { EXTENSIONS } from '@/domain/fileType';
 import { ownerKey } from '../owner';
 import { ENTRY_FORMAT, OutboxError, type Amendment, type NewItem, type StoredEntry } from './entry';
-import { checkCapture, checkFile, extensionOf } from './intake';
+import { checkCapture, checkFile } from './intake';
 import type { Ledger } from './ledger';
 import type { QueueParts, ServerRecord } from './parts';
 
@@ -35,7 +36,7 @@ export class Keeper {
     const adding = ledger.change(async () => {
       if (ledger.has(id)) throw new OutboxError('This is already saved.');
       const checked = item.file && (await checkFile(parts.files, item.file));
-      const path = checked && `${ownerKey(parts.owner)}/${id}.${extensionOf(checked.mimeType)}`;
+      const path = checked && `${ownerKey(parts.owner)}/${id}.${EXTENSIONS[checked.mimeType]}`;
       const draft: StoredEntry = {
         format: ENTRY_FORMAT,
         id,

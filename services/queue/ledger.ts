@@ -82,7 +82,6 @@ export class Ledger {
     this.written(id);
   }
 
-  /** Does not read first, so that it also works on storage that cannot be read. */
   clear(): Promise<void> {
     return this.parts.tabs.exclusively(`${this.prefix}change`, async () => {
       await this.parts.keyValue.clear(this.prefix);

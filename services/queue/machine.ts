@@ -68,9 +68,10 @@ export class Queue {
     void this.claim.then((release) => release());
   }
 
-  /** Removes everything of this owner's from the device. */
+  /** Removes everything of this owner's from the device, unless it could not be read: then no warning counted it. */
   async wipe(): Promise<void> {
     this.close();
+    if (!this.view.getState().loaded) return;
     await this.ledger.clear();
     await this.parts.files.removeFolder(ownerKey(this.owner));
   }
@@ -129,7 +130,7 @@ export class Queue {
   }
 
   /** If storage cannot be read just now, the sender comes back to it. */
-  private refresh(): Promise<void> {
+  refresh(): Promise<void> {
     return this.ledger.reload().catch(() => {});
   }
 

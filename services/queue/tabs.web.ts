@@ -5,7 +5,9 @@ const channel = new BroadcastChannel('outbox');
 export const tabs: Tabs = {
   exclusively: async (name, task) => await navigator.locks.request(name, task),
   claim: (name) =>
-    new Promise((granted) => void navigator.locks.request(name, () => new Promise<void>((release) => granted(release)))),
+    new Promise(
+      (granted) => void navigator.locks.request(name, () => new Promise<void>((release) => granted(release))),
+    ),
   isClaimed: (name) => navigator.locks.request(name, { ifAvailable: true }, (lock) => lock === null),
   announce: () => channel.postMessage(null),
   onAnnounce(listener) {
