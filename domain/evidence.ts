@@ -15,9 +15,16 @@ export const SOURCE_LABELS: Record<EvidenceSource, string> = {
 /** Only the in-app camera witnesses when and where a picture was made. */
 export const verbFor = (source: EvidenceSource): 'Taken' | 'Added' => (source === 'camera' ? 'Taken' : 'Added');
 
+export function titleOf({ caption, source, fileName }: Pick<Evidence, 'caption' | 'source' | 'fileName'>): string {
+  return caption || (source === 'camera' ? 'Photo' : fileName);
+}
+
 /** "3F2A-91C0-77BE": the start of the file's SHA-256, so that a printed stamp leads to one file. */
 export function evidenceCode(sha256: string): string {
-  return sha256.slice(0, 12).toUpperCase().replace(/(.{4})(?!$)/g, '$1-');
+  return sha256
+    .slice(0, 12)
+    .toUpperCase()
+    .replace(/(.{4})(?!$)/g, '$1-');
 }
 
 export function hasStamp({ kind, source, deletedAt }: Pick<Evidence, 'kind' | 'source' | 'deletedAt'>): boolean {

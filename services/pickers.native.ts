@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync, launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { FILE_TYPES } from '@/domain/limits';
 import type { PickedFile, Pickers } from './pickers.types';
 
@@ -16,6 +17,7 @@ export const pickDocuments: Pickers['pickDocuments'] = async () => {
 };
 
 export const recoverPhotos: Pickers['recoverPhotos'] = async () => {
+  if (Platform.OS !== 'android') return null;
   const result = await getPendingResultAsync();
   return result && 'assets' in result ? filesOf(result) : [];
 };

@@ -10,6 +10,6 @@ export interface Pickers {
   /** Empty if the user cancels. */
   pickPhotos(options?: { multiple?: boolean }): Promise<PickedFile[]>;
   pickDocuments(): Promise<PickedFile[]>;
-  /** The photos that were chosen while Android had ended the app behind its picker. They are given once. */
-  recoverPhotos(): Promise<PickedFile[]>;
+  /** The photos chosen while Android had ended the app behind its picker, given once. Null on other systems. */
+  recoverPhotos(): Promise<PickedFile[] | null>;
 }

@@ -12,4 +12,4 @@ export const pickPhotos: Pickers['pickPhotos'] = ({ multiple = true } = {}) => c
 
 export const pickDocuments: Pickers['pickDocuments'] = () => choose([...FILE_TYPES], true);
 
-export const recoverPhotos: Pickers['recoverPhotos'] = async () => [];
+export const recoverPhotos: Pickers['recoverPhotos'] = async () => null;

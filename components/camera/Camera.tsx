@@ -16,6 +16,8 @@ import type { ReadyFile } from '@/services/photos';
 interface Props {
   /** The shutter waits for this. A rejection's message is shown over the picture. */
   onShot: (photo: ReadyFile) => void | Promise<unknown>;
+  /** Called at the press itself, before the picture is ready. */
+  onShutter?: () => void;
   shutterLabel?: string;
   /** Beside the shutter. */
   left?: ReactNode;
@@ -36,7 +38,7 @@ const OBSTACLES = {
 };
 
 /** Fills its parent with a viewfinder, a shutter and a torch. */
-export function Camera({ onShot, shutterLabel = 'Take photo', left, right, children }: Props): ReactElement {
+export function Camera({ onShot, onShutter, shutterLabel = 'Take photo', left, right, children }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -52,6 +54,7 @@ export function Camera({ onShot, shutterLabel = 'Take photo', left, right, child
     setBusy(true);
     setFailure(undefined);
     try {
+      onShutter?.();
       await onShot(await camera.take());
     } catch (error) {
       setFailure((error as Error).message);
