@@ -7,6 +7,9 @@ type Command = (args: string[]) => Promise<number>;
 
 const COMMANDS: Record<string, () => Promise<Command>> = {
   serve: async () => (await import('./scripts/serve')).serveCommand,
+  demo: async () => (await import('./scripts/demo')).demoCommand,
+  backup: async () => (await import('./scripts/backup')).backupCommand,
+  restore: async () => (await import('./scripts/backup')).restoreCommand,
 };
 
 const USAGE = `Usage: process-server-job <command>

@@ -32,7 +32,7 @@ export async function startServer(config: Config, overrides: ContextOverrides = 
     ctx,
     modules.flatMap(({ routes }) => routes),
     gate,
-    createPages(),
+    createPages(modules),
   );
   const server = createServer(
     { requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: KEEP_ALIVE_MS },

@@ -14,6 +14,10 @@ export interface DatabaseHandle {
   exclusively: Transact;
   /** Reads one unchanging state of the database while others go on writing. */
   snapshot: Transact;
+  /** In the order of their creation, which puts a table after those that it refers to. */
+  tableNames(db: Db): Promise<string[]>;
+  /** Streams a table, inside `snapshot`. */
+  rowsOf(db: Db, table: string): AsyncIterable<unknown>;
   /** Carries events to every instance that shares this database. */
   openBus(): Promise<Bus>;
   close(): Promise<void>;

@@ -29,6 +29,20 @@ export function openPostgres(connectionString: string, log: Logger): DatabaseHan
         return work(tx);
       }),
     snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+    async tableNames(within) {
+      const query = sql<{ name: string }>`
+        select relname as name from pg_class where relkind = 'r' and relnamespace = current_schema()::regnamespace order by oid`;
+      return (await query.execute(within)).rows.map(({ name }) => name);
+    },
+    async *rowsOf(within, table) {
+      await sql`declare reader cursor for select * from ${sql.table(table)}`.execute(within);
+      for (;;) {
+        const { rows } = await sql`fetch 1000 from reader`.execute(within);
+        if (rows.length === 0) break;
+        yield* rows;
+      }
+      await sql`close reader`.execute(within);
+    },
     openBus: () => openPostgresBus(options, log),
     close: () => db.destroy(),
   };

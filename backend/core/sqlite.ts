@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, sql, SqliteDialect } from 'kysely';
 import path from 'node:path';
 import { createLocalBus } from './bus';
 import type { DatabaseHandle, Transact } from './database';
@@ -18,12 +18,12 @@ export const sqlitePath = (dataDir: string): string => path.join(dataDir, 'datab
 
 function withKysely(sqlite: Sqlite.Database): Db {
   const statements = new Map<string, Sqlite.Statement>();
-  const prepare = (sql: string): Sqlite.Statement => {
-    let statement = statements.get(sql);
+  const prepare = (text: string): Sqlite.Statement => {
+    let statement = statements.get(text);
     if (!statement) {
       if (statements.size >= CACHED_STATEMENTS) statements.clear();
-      statement = sqlite.prepare(sql);
-      statements.set(sql, statement);
+      statement = sqlite.prepare(text);
+      statements.set(text, statement);
     }
     return statement;
   };
@@ -103,6 +103,11 @@ export function openSqlite(dataDir: string): DatabaseHandle {
         reader.close();
       }
     },
+    async tableNames(within) {
+      const query = sql<{ name: string }>`select name from sqlite_master where type = 'table' and name not like 'sqlite_%' order by rowid`;
+      return (await query.execute(within)).rows.map(({ name }) => name);
+    },
+    rowsOf: (within, table) => within.selectFrom(table as keyof Database).selectAll().stream(),
     openBus: async () => createLocalBus(),
     close: () => db.destroy(),
   };
