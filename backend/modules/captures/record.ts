@@ -1,7 +1,7 @@
 /** The one path by which an attempt, a scan or evidence enters a job's record. */
 import { randomUUID } from 'node:crypto';
 import { lockJob, recordEvents } from '../jobs/history';
-import { announce } from '../jobs/workflow';
+import { announce } from '../notifications/announce';
 import { flagsFor } from './flags';
 import { findCapture, receiptOf, type Findings } from './queries';
 import { verifiedDevice } from './signatures';

@@ -1,4 +1,5 @@
 import type { SelectQueryBuilder } from 'kysely';
+import { listAffidavits } from '../affidavits/queries';
 import { listCaptures } from '../captures/queries';
 import { readHistory } from './history';
 import { keyOfDay } from './ordering';
@@ -113,6 +114,6 @@ export async function loadJobDetail(db: Db, row: JobRow): Promise<JobDetail> {
     history,
     statusEvents: statusEventsIn(history),
     ...(await listCaptures(db, job.id)),
-    affidavits: [],
+    affidavits: await listAffidavits(db, job.id),
   };
 }

@@ -1,8 +1,9 @@
 /** What happens to jobs when the people who hold them leave or move. Call these after updating the user's row. */
 import { sql } from 'kysely';
 import { listCaptures } from '../captures/queries';
+import { announce } from '../notifications/announce';
 import { lockJob, recordEvents } from './history';
-import { announce, handOver } from './workflow';
+import { handOver } from './workflow';
 import type { Tx } from '@/backend/core/context';
 import type { UserRow } from '@/backend/core/schema';
 import { IN_THE_FIELD } from '@/domain/jobRules';

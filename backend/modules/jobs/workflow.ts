@@ -1,3 +1,4 @@
+import { announce } from '../notifications/announce';
 import { lockForAction } from './guard';
 import { recordEvents, statusEvents } from './history';
 import { crewOf, dispatchersOf } from '@/backend/core/access';
@@ -8,18 +9,7 @@ import type { Attempt } from '@/domain/captureRecords';
 import type { HistoryEvent } from '@/domain/history';
 import type { JobDetail, StatusInput } from '@/domain/job';
 import { canAssignTo, holdersOf, pathAfterAttempts, servingAttempt } from '@/domain/jobRules';
-import type { NotificationType, Status, StatusAction } from '@/domain/vocabulary';
-
-/** Notifies people of what someone else did to a job. */
-export async function announce(
-  tx: Tx,
-  byUserId: string,
-  job: JobRow,
-  type: NotificationType,
-  userIds: string[],
-): Promise<void> {
-  //NOTIFY
-}
+import type { Status, StatusAction } from '@/domain/vocabulary';
 
 /** The entries that give a job to someone, or to nobody. The new holder's late attempts count from then on. */
 export function handOver(
