@@ -1,13 +1,20 @@
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/theme';
+import { nameOf } from '@/domain/vocabulary';
 import { useGoBack } from '@/hooks/layout';
+import { useSession } from '@/hooks/session';
 import { makeStyles } from '@/hooks/theme';
+import { Avatar } from './Avatar';
+import { ConnectionButton } from './ConnectionButton';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** On a narrower phone the title needs the avatar's room. */
+const AVATAR_FROM = 375;
 
 interface Props {
   title: string;
@@ -35,19 +42,29 @@ export function Header({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack(back === true || !back ? '/' : back);
+  const { user } = useSession();
+  const roomy = useWindowDimensions().width >= AVATAR_FROM;
+  const above = eyebrow ?? user?.organization?.name;
   return (
     <View style={styles.glow}>
       <Gradient name={tone} style={[styles.header, { paddingTop: top + space.lg }]}>
         <View style={[styles.disc, styles.upperDisc]} />
         <View style={[styles.disc, styles.lowerDisc]} />
         <View style={styles.line}>
-          {(back || onBack) && (
+          {back || onBack ? (
             <IconButton icon="arrow-back" label="Back" variant="glass" round onPress={onBack ?? goBack} />
+          ) : (
+            user &&
+            roomy && (
+              <View style={styles.ring}>
+                <Avatar name={nameOf(user)} round />
+              </View>
+            )
           )}
           <View style={styles.words}>
-            {Boolean(eyebrow) && (
+            {Boolean(above) && (
               <Text variant="eyebrow" color="onColorMuted" numberOfLines={1}>
-                {eyebrow}
+                {above}
               </Text>
             )}
             <Text
@@ -66,7 +83,10 @@ export function Header({
               </Text>
             )}
           </View>
-          <View style={styles.actions}>{actions}</View>
+          <View style={styles.actions}>
+            {actions}
+            {user?.organization && <ConnectionButton />}
+          </View>
         </View>
         {children}
       </Gradient>
@@ -89,6 +109,7 @@ const useStyles = makeStyles((t) => ({
   upperDisc: { width: 150, height: 150, top: -60, right: -40 },
   lowerDisc: { width: 100, height: 100, bottom: -45, left: -35 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 64 },
+  ring: { padding: 2, borderWidth: 2, borderRadius: radius.round, borderColor: t.colors.glassEdge },
   words: { flex: 1 },
   actions: { flexDirection: 'row', gap: space.sm },
 }));

@@ -1,0 +1,1 @@
+export { TabPages as default } from '@/components/shell/TabPages';
