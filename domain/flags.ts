@@ -27,9 +27,16 @@ export function formatAccuracy(accuracyM: number): string {
 }
 
 function formatSpan(ms: number): string {
+  if (ms < 120_000) return countOf(Math.round(ms / 1000), 'second');
   const minutes = Math.round(ms / 60_000);
   if (minutes < 120) return countOf(minutes, 'minute');
   return minutes < 2880 ? countOf(Math.round(minutes / 60), 'hour') : countOf(Math.round(minutes / 1440), 'day');
+}
+
+/** "2 hours ahead of the server’s" */
+export function formatClockOffset(ms: number): string {
+  if (Math.abs(ms) < 1000) return 'Within a second of the server’s';
+  return `${formatSpan(Math.abs(ms))} ${ms > 0 ? 'ahead of' : 'behind'} the server’s`;
 }
 
 const WORDS: Record<FlagDescription['id'], [label: string, detail: (capture: FlaggedCapture) => string]> = {
@@ -50,7 +57,7 @@ const WORDS: Record<FlagDescription['id'], [label: string, detail: (capture: Fla
     'Device clock off',
     ({ clockOffsetMs }) =>
       clockOffsetMs && Math.abs(clockOffsetMs) > LIMITS.clockSkewMs
-        ? `The device’s clock was ${formatSpan(Math.abs(clockOffsetMs))} ${clockOffsetMs > 0 ? 'ahead of' : 'behind'} the server’s.`
+        ? `The device’s clock was ${formatClockOffset(clockOffsetMs)}.`
         : `The device’s clock was off by more than ${formatSpan(LIMITS.clockSkewMs)}.`,
   ],
   implausibleTravel: [

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '@/hooks/session';
-import { releaseCapture, saveCapture, type NewCapture, type SavedCapture } from '@/services/capture';
+import { releaseCapture, saveCapture, type CapturedJob, type NewCapture, type SavedCapture } from '@/services/capture';
 import { deviceKeyOf } from '@/services/deviceKey';
 import { newLocator } from '@/services/location';
 import type { Locator, LocatorState } from '@/services/location/locator';
@@ -18,7 +18,7 @@ export interface Capture extends Pick<Locator, 'retry' | 'mark' | 'skip' | 'expl
 }
 
 /** The only way a screen stores an attempt, scan or evidence. It starts locating on mount, or if `lazy` on a save. */
-export function useCapture(job: { id: string }, { lazy = false } = {}): Capture {
+export function useCapture({ id, recipientName, caseNumber }: CapturedJob, { lazy = false } = {}): Capture {
   const [locator] = useState(newLocator);
   const state = useStore(locator.store);
   const userId = useSession().user?.id;
@@ -29,8 +29,8 @@ export function useCapture(job: { id: string }, { lazy = false } = {}): Capture 
 
   const actions = useMemo(() => {
     const { retry, mark, skip, explain } = locator;
-    const save: Capture['save'] = (capture) => saveCapture(locator, job.id, capture);
+    const save: Capture['save'] = (capture) => saveCapture(locator, { id, recipientName, caseNumber }, capture);
     return { retry, mark, skip, explain, save, release: releaseCapture };
-  }, [locator, job.id]);
+  }, [locator, id, recipientName, caseNumber]);
   return useMemo(() => ({ ...actions, state }), [actions, state]);
 }

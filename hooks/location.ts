@@ -1,7 +1,8 @@
 import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { distanceM, pointOf } from '@/domain/geo';
+import type { LocationRecord } from '@/domain/captureRecords';
+import { distanceM, pointOf, type Point } from '@/domain/geo';
 import type { Job } from '@/domain/job';
 import { formatAge } from '@/domain/time';
 import { locateMe, ownPositionStore, watchPermission, type OwnPosition } from '@/services/location';
@@ -11,6 +12,8 @@ export { openLocationSettings } from '@/services/location';
 export { isPoor } from '@/services/location/search';
 
 const AGE_TICK_MS = 30_000;
+
+export type Pinned = Pick<Job, 'lat' | 'lng' | 'pinPrecision'>;
 
 export function useLocationPermission(): OwnPosition['permission'] {
   useEffect(watchPermission, []);
@@ -36,9 +39,17 @@ export function localDistance(metres: number): string {
 }
 
 /** "1.2 mi"; "~3.4 km" to an approximate pin; a dash with no fix or no pin. */
-export function useDistanceTo(job: Pick<Job, 'lat' | 'lng' | 'pinPrecision'>): string {
+export function useDistanceTo(job: Pinned): string {
   const fix = useStore(ownPositionStore, (state) => state.fix);
   const pin = pointOf(job);
   if (!fix || !pin) return '—';
   return `${job.pinPrecision === 'manual' ? '' : '~'}${localDistance(distanceM(fix, pin))}`;
 }
+
+/** Null unless someone placed the pin exactly: a ZIP's centre says nothing of where a capture was made. */
+export function distanceFromAddress(job: Pinned, capture: Pick<LocationRecord, 'lat' | 'lng'>): string | null {
+  const [door, stood] = [exactPinOf(job), pointOf(capture)];
+  return door && stood && localDistance(distanceM(door, stood));
+}
+
+export const exactPinOf = (job: Pinned): Point | null => (job.pinPrecision === 'manual' ? pointOf(job) : null);

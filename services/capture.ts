@@ -1,11 +1,14 @@
 /** Stores an attempt, scan or evidence at once, and seals it when its position is known. */
 import { randomUUID } from 'expo-crypto';
 import type { CaptureContent, Position } from '@/domain/capture';
+import type { Job } from '@/domain/job';
 import type { CaptureKind } from '@/domain/vocabulary';
 import type { Locator, Moment } from '@/services/location/locator';
 import { outbox } from '@/services/queue';
 
 type NewEntry = Parameters<typeof outbox.add>[0];
+
+export type CapturedJob = Pick<Job, 'id' | 'recipientName' | 'caseNumber'>;
 
 export type NewCapture = {
   [Kind in CaptureKind]: { kind: Kind; content: Omit<CaptureContent<Kind>, 'sha256'> };
@@ -28,12 +31,13 @@ const heldBack = new Map<string, Promise<Position>>();
 
 export const newCaptureId = (): string => randomUUID();
 
-export async function saveCapture(locator: Locator, jobId: string, capture: NewCapture): Promise<SavedCapture> {
+export async function saveCapture(locator: Locator, job: CapturedJob, capture: NewCapture): Promise<SavedCapture> {
   const { kind, content, file, dependsOn, hold = false, id = newCaptureId() } = capture;
   const { at, position, settled } = capture.moment ?? locator.mark(kind === 'attempt' ? 'form' : 'shot');
   const input = { ...content, ...position, id, at, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone };
   const sealedNow = position !== null && !hold;
-  await outbox.add({ kind, jobId, input, file, dependsOn, sealed: sealedNow } as NewEntry);
+  const jobLabel = [job.recipientName, job.caseNumber].filter(Boolean).join(' · ');
+  await outbox.add({ kind, jobId: job.id, jobLabel, input, file, dependsOn, sealed: sealedNow } as NewEntry);
   if (sealedNow) return { id, sealed: Promise.resolve() };
 
   const written = settled.then((found) => (hold ? outbox.amend(id, found) : outbox.seal(id, found)));
