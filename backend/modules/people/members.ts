@@ -1,0 +1,71 @@
+import { releaseSubServers, setStanding, type Standing } from './standing';
+import { findMember, lockTeamAs, requireParent, tellTeam, toUser } from './team';
+import { visibleTo } from '@/backend/core/access';
+import type { Member as Caller, Tx } from '@/backend/core/context';
+import { AppError } from '@/backend/core/errors';
+import { toPage } from '@/backend/core/paging';
+import { bit, type Db, type UserRow } from '@/backend/core/schema';
+import type { Page } from '@/domain/fields';
+import { OPEN } from '@/domain/jobRules';
+import type { User } from '@/domain/people';
+import { canManage, type Member, type MemberEdit } from '@/domain/team';
+
+/** Everyone sees the active members. Deactivated ones show only to those who could reactivate them. */
+export async function listMembers(
+  db: Db,
+  actor: Caller,
+  { limit, cursor = '' }: { limit: number; cursor?: string },
+): Promise<Page<Member>> {
+  const limited = actor.role !== 'dispatcher';
+  const rows = await db
+    .selectFrom('users')
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('jobs')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('assigneeId', '=', 'users.id')
+        .where('status', 'in', OPEN)
+        // A dispatcher sees them all, and the filter would tempt the planner into the whole organization's index.
+        .$if(limited, (jobs) => jobs.where(visibleTo(actor)))
+        .as('openJobs'),
+    )
+    .where('orgId', '=', actor.orgId)
+    .where('deletedAt', 'is', null)
+    .$if(limited, (users) => users.where((eb) => eb('active', '=', 1).or('parentServerId', '=', actor.id)))
+    .where('id', '>', cursor)
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    limit,
+    ({ id }) => id,
+    (row) => ({ ...toUser(row), openJobs: row.openJobs ?? 0 }),
+  );
+}
+
+async function standingAfter(db: Db, member: UserRow, edit: MemberEdit): Promise<Standing> {
+  const { role = member.role, parentServerId = member.parentServerId, active = member.active === 1 } = edit;
+  if (role !== 'subServer') return { role, parentServerId: null, active: bit(active) };
+  if (role !== member.role || parentServerId !== member.parentServerId) {
+    await requireParent(db, member.orgId!, parentServerId === member.id ? null : parentServerId);
+  }
+  return { role, parentServerId, active: bit(active) };
+}
+
+export async function editMember(tx: Tx, actor: Caller, id: string, edit: MemberEdit): Promise<User> {
+  await lockTeamAs(tx, actor);
+  const member = await findMember(tx.db, actor.orgId, id);
+  if (!member) throw new AppError('notFound', 'There is no such person in this organization.');
+  if (!canManage(actor, member)) throw new AppError('forbidden');
+  if (actor.role !== 'dispatcher' && (edit.role !== undefined || edit.parentServerId !== undefined)) {
+    throw new AppError('forbidden', 'Roles are set by a dispatcher.');
+  }
+
+  const standing = await standingAfter(tx.db, member, edit);
+  await setStanding(tx, member, standing, actor.id);
+  if (standing.role !== member.role) await releaseSubServers(tx, member, actor.id);
+  await tellTeam(tx, actor.orgId);
+  return toUser({ ...member, ...standing });
+}
