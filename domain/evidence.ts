@@ -1,6 +1,10 @@
-/** How evidence is described, on screen and in its stamp. */
+/** How evidence is described, on screen and in its stamp, and who may delete it. */
 import type { Evidence } from './captureRecords';
+import { formatAccuracy } from './flags';
 import { formatPoint, pointOf } from './geo';
+import type { JobDetail } from './job';
+import { withdrawalRefusal, type Refusal } from './jobRules';
+import type { Person } from './people';
 import { formatMoment } from './time';
 import type { EvidenceSource, Flag } from './vocabulary';
 
@@ -31,6 +35,22 @@ export function hasStamp({ kind, source, deletedAt }: Pick<Evidence, 'kind' | 's
   return kind === 'photo' && source === 'camera' && !deletedAt;
 }
 
+export type CopyKind = 'thumbnail' | 'stamped';
+
+export function copyName({ sha256 }: Pick<Evidence, 'sha256'>, kind: CopyKind): string {
+  return `Evidence ${evidenceCode(sha256)} ${kind}.jpg`;
+}
+
+export function deletionRefusal(
+  person: Person,
+  job: Pick<JobDetail, 'status' | 'affidavits'>,
+  item: Pick<Evidence, 'id' | 'byUserId'>,
+): Refusal | null {
+  const sworn = job.affidavits.some(({ state, evidenceIds }) => state === 'signed' && evidenceIds.includes(item.id));
+  const listed: Refusal = { code: 'ruleViolated', message: 'A signed affidavit lists this, so it cannot be deleted.' };
+  return withdrawalRefusal(person, job, item) ?? (sworn ? listed : null);
+}
+
 export function formatBytes(bytes: number): string {
   return bytes < 2 ** 20 ? `${Math.max(1, Math.round(bytes / 1024))} KB` : `${(bytes / 2 ** 20).toFixed(1)} MB`;
 }
@@ -49,7 +69,7 @@ export type StampFacts = Pick<Evidence, 'at' | 'lat' | 'lng' | 'accuracyM' | 'sh
 /** It names nobody: a stamp outlives its author's account. */
 export function stampLines(item: StampFacts, zone: string): string[] {
   const point = pointOf(item);
-  const accuracy = item.accuracyM === null ? 'accuracy unknown' : `±${Math.ceil(item.accuracyM)} m`;
+  const accuracy = item.accuracyM === null ? 'accuracy unknown' : formatAccuracy(item.accuracyM);
   const warnings = item.flags.flatMap((flag) => STAMP_WARNINGS[flag] ?? []);
   return [
     `${formatMoment(item.at, zone)} (${item.at.slice(0, 19)}Z)`,

@@ -1,3 +1,4 @@
+import { routes } from './routes';
 import type { Module } from '@/backend/core/route';
 
-export const evidence: Module = { name: 'Evidence', routes: [] };
+export const evidence: Module = { name: 'Evidence', routes };

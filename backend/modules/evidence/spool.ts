@@ -1,0 +1,63 @@
+/** Streams bytes to a temporary file, and learns what they are on the way. */
+import { createHash } from 'node:crypto';
+import { open, rm } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import type { Context } from '@/backend/core/context';
+import { AppError } from '@/backend/core/errors';
+import { tempPathIn } from '@/backend/core/storage';
+import { fileRefusal, SNIFF_BYTES, sniffFile, TOO_MANY_PIXELS, type FileRefusal } from '@/domain/fileType';
+import { hasTooManyPixels, ImageSizeReader, type Size } from '@/domain/imageHeader';
+import type { FileType } from '@/domain/limits';
+
+/** Lets the next chunks be read and hashed while one is written. */
+const WRITE_AHEAD_BYTES = 256 * 1024;
+
+export interface SpooledFile {
+  tempPath: string;
+  sha256: string;
+  sizeBytes: number;
+  head: Buffer;
+  /** What a JPEG or PNG declares, before any EXIF rotation. */
+  pixels: Size | null;
+}
+
+/** Leaves nothing behind if it fails. Otherwise `storeFile` or `removeSpooled` must follow. */
+export async function spool(ctx: Context, source: AsyncIterable<Buffer> | Iterable<Buffer>): Promise<SpooledFile> {
+  const tempPath = tempPathIn(ctx);
+  const hash = createHash('sha256');
+  const header = new ImageSizeReader();
+  let head = Buffer.alloc(0);
+  let sizeBytes = 0;
+
+  async function* examined(): AsyncIterable<Buffer> {
+    for await (const chunk of source) {
+      if (head.length < SNIFF_BYTES) head = Buffer.concat([head, chunk.subarray(0, SNIFF_BYTES)]);
+      hash.update(chunk);
+      header.feed(chunk);
+      sizeBytes += chunk.length;
+      yield chunk;
+    }
+  }
+
+  // Opened first, so that a failure cannot remove the file before it exists.
+  const handle = await open(tempPath, 'wx', 0o600);
+  try {
+    await pipeline(examined, handle.createWriteStream({ highWaterMark: WRITE_AHEAD_BYTES }));
+  } catch (error) {
+    await removeSpooled({ tempPath });
+    throw error;
+  }
+  return { tempPath, sha256: hash.digest('hex'), sizeBytes, head, pixels: header.size };
+}
+
+export const removeSpooled = ({ tempPath }: Pick<SpooledFile, 'tempPath'>): Promise<void> =>
+  rm(tempPath, { force: true });
+
+export const refusing = ({ code, message }: FileRefusal): AppError => new AppError(code, message);
+
+/** The type that the bytes show. Throws 413 or 415 for a file that cannot be stored. */
+export function acceptedType({ head, sizeBytes, pixels }: SpooledFile): FileType {
+  const refusal = fileRefusal(head, sizeBytes) ?? (hasTooManyPixels(pixels) ? TOO_MANY_PIXELS : null);
+  if (refusal) throw refusing(refusal);
+  return sniffFile(head) as FileType;
+}
