@@ -3,6 +3,8 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/tests/native'],
   testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/tests/native/support/libraries.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/native/support/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@noble|supercluster|kdbush))',

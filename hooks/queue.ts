@@ -32,9 +32,13 @@ export function useUnsentCount(): number {
   return useStore(outboxStore, ({ unsent, unreadable }) => unsent.length + unreadable);
 }
 
-/** Where an image component can show a queued file. Null until it is found, and once it has been sent. */
+/** Null once the file has been sent. */
 export function useQueuedFileUri(entry: OutboxEntry | null | undefined): string | null {
-  const path = entry?.receipt ? undefined : entry?.file?.path;
+  return useKeptFileUri(entry?.receipt ? undefined : entry?.file?.path);
+}
+
+/** Where an image component can show a file in lasting storage. Null until it is found. */
+export function useKeptFileUri(path: string | undefined): string | null {
   const [found, setFound] = useState<{ path: string; uri: string } | null>(null);
   useEffect(() => {
     if (!path) return;

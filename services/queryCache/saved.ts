@@ -25,7 +25,7 @@ function isWorthKeeping({ queryKey: [resource, part, filters], state, meta }: Qu
 
 /** Lower is kept first: the whole list, the user's own open jobs, small extras, then whatever else was opened. */
 function rank({ queryKey: [resource, part, filters], state }: SavedQuery, userId: string): number {
-  if (resource !== 'jobs') return 2;
+  if (resource !== 'jobs') return resource === 'messages' ? 3 : 2;
   if (part === 'list') return Object.values(filters as object).some(Boolean) ? 3 : 0;
   const job = state.data as Job;
   return part === 'detail' && job.assigneeId === userId && isOpen(job.status) ? 1 : 3;

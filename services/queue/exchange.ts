@@ -2,6 +2,7 @@
 import type { Api } from '../auth/client';
 import { ApiFailure, readReply, refused } from '../auth/transport';
 import type { Bytes } from '../files.types';
+import { utf8 } from '../multipart';
 import type { Upload, WireReply, WireRequest } from '../upload.types';
 import { Setback, type Clock } from './parts';
 
@@ -112,10 +113,6 @@ export function contentOf({ status, text, header }: WireReply): unknown {
         : `The reply (HTTP ${status}) did not come from your firm’s server.`,
     );
   }
-}
-
-export function utf8(text: string): Bytes {
-  return new TextEncoder().encode(text) as Bytes;
 }
 
 export function sentAt({ clock }: Route): { sentAt: string } {

@@ -1,8 +1,9 @@
 /** A tus 1.0 client: a large file goes in pieces, and carries on from the last byte that the server confirmed. */
 import type { Files } from '../files.types';
+import { utf8 } from '../multipart';
 import type { WireReply } from '../upload.types';
 import type { StoredFile } from './entry';
-import { contentOf, exchange, postJson, utf8, type Route } from './exchange';
+import { contentOf, exchange, postJson, type Route } from './exchange';
 import { Setback, type Delivery } from './parts';
 
 /** Small enough to repeat on a poor connection, and for nginx's default limit on a body. */

@@ -2,8 +2,8 @@
 import { nameForType } from '@/domain/fileType';
 import { captureStatement } from '@/domain/signing';
 import type { Files } from '../files.types';
+import { utf8 } from '../multipart';
 import { OutboxError, type StoredEntry } from './entry';
-import { utf8 } from './exchange';
 
 export async function saveFileOut(files: Files, entry: StoredEntry): Promise<void> {
   const size = entry.file && (await files.size(entry.file.path));

@@ -1,8 +1,9 @@
 /** How each kind of item travels to the API. */
 import { LIMITS } from '@/domain/limits';
-import type { Bytes, Files } from '../files.types';
+import type { Files } from '../files.types';
+import { multipart } from '../multipart';
 import type { StoredEntry } from './entry';
-import { contentOf, exchange, postJson, sentAt, utf8, type Route } from './exchange';
+import { contentOf, exchange, postJson, sentAt, type Route } from './exchange';
 import { Setback, type Delivery, type Transport } from './parts';
 import { metadataOf, sendResumably } from './resumable';
 
@@ -10,19 +11,6 @@ import { metadataOf, sendResumably } from './resumable';
 const LONGEST_METADATA = 7000;
 
 export type Wire = Omit<Route, 'signal' | 'userId'> & { files: Pick<Files, 'read'> };
-
-/** Neither platform's own encoder will do: iOS's leaves a copy of each file behind, and browsers rewrite line ends. */
-function multipart(boundary: string, fields: object, mimeType: string, content: Bytes): Bytes {
-  const part = (disposition: string): string => `--${boundary}\r\nContent-Disposition: form-data; ${disposition}\r\n`;
-  const texts = Object.entries(fields).map(([name, value]) => `${part(`name="${name}"`)}\r\n${value}\r\n`);
-  const head = utf8(`${texts.join('')}${part('name="file"; filename="file"')}Content-Type: ${mimeType}\r\n\r\n`);
-  const tail = utf8(`\r\n--${boundary}--\r\n`);
-  const body = new Uint8Array(head.length + content.length + tail.length);
-  body.set(head);
-  body.set(content, head.length);
-  body.set(tail, head.length + content.length);
-  return body;
-}
 
 async function sendEvidence(route: Route & Wire, entry: StoredEntry, delivery: Delivery): Promise<unknown> {
   const { file, uploadId } = entry;
@@ -41,7 +29,7 @@ async function sendEvidence(route: Route & Wire, entry: StoredEntry, delivery: D
     method: 'POST',
     path: '/evidence',
     headers: { 'content-type': `multipart/form-data; boundary=${boundary}` },
-    body: () => multipart(boundary, { ...fields, ...sentAt(route) }, file.mimeType, content),
+    body: () => multipart(boundary, { ...fields, ...sentAt(route) }, { mimeType: file.mimeType, content }),
     onProgress: (share) => delivery.onProgress(share * file.sizeBytes),
   });
   return contentOf(reply);

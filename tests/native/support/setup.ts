@@ -1,0 +1,50 @@
+/** Puts the fake phone under the app. Where it can, it fakes only a library's native half, so that its JavaScript runs. */
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+import * as phoneModule from './phone';
+import { fileSystemModule, legacyFileSystemModule } from './fileSystem';
+import { netInfoModule, phoneFetch, PhoneSocket } from './network';
+import { currentRun, endTimersWithTheirRun } from './run';
+import { asyncStorageModule, secureStoreModule } from './stores';
+import * as system from './system';
+
+const { phone } = phoneModule;
+const { AppState, NativeModules } = phone.load('react-native');
+const core = phone.load('expo-modules-core');
+
+const EXPO_MODULES = {
+  ExpoCrypto: system.cryptoModule,
+  ExpoDevice: system.deviceModule,
+  ExpoSecureStore: secureStoreModule,
+  ExponentFileSystem: legacyFileSystemModule,
+  FileSystem: fileSystemModule,
+};
+for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
+  const automatic = core[lookUp];
+  core[lookUp] = (name) => EXPO_MODULES[name]?.(currentRun()) ?? automatic(name);
+}
+Object.defineProperties(NativeModules, {
+  RNCAsyncStorage: { get: () => asyncStorageModule(currentRun()) },
+  RNCNetInfo: { get: () => netInfoModule(currentRun()) },
+});
+AppState.addEventListener = system.addAppStateListener;
+
+jest.doMock('./phone', () => phoneModule);
+jest.doMock('expo-modules-core', () => core);
+jest.doMock('expo-background-task', system.backgroundTaskPackage);
+jest.doMock('expo-location', system.locationPackage);
+jest.doMock('expo-sharing', system.sharingPackage);
+jest.doMock('expo-task-manager', system.taskManagerPackage);
+
+endTimersWithTheirRun();
+Object.assign(globalThis, {
+  fetch: phoneFetch,
+  WebSocket: PhoneSocket,
+  FormData: phone.load('react-native/Libraries/Network/FormData').default,
+  // A real server answers when it likes, and not inside act().
+  IS_REACT_ACT_ENVIRONMENT: false,
+});
+configure({ asyncUtilTimeout: 30_000 });
+
+system.resetSystem();
+afterEach(() => phone.reset());
