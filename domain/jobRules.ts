@@ -30,6 +30,11 @@ export interface JobFacts {
   attempts: AttemptFacts[];
 }
 
+interface Versioned {
+  version: number;
+  history: HistoryEntry[];
+}
+
 /** `ruleViolated` is a guard that more work will meet: the app shows that action disabled, with the message. */
 export interface Refusal {
   code: 'forbidden' | 'wrongState' | 'ruleViolated';
@@ -155,6 +160,23 @@ export function refusalOf(person: Person, job: JobFacts, action: JobAction): Ref
 
 export function offeredActions(person: Person, job: JobFacts): JobAction[] {
   return JOB_ACTIONS.filter((action) => !refusalOf(person, job, action));
+}
+
+/** The job as it will be once a person's queued attempts arrive, so that the app offers nothing that they rule out. */
+export function withUnsent(person: Person, job: JobFacts, unsent: Pick<Attempt, 'id' | 'outcome' | 'at'>[]): JobFacts {
+  return unsent.reduce((facts, attempt) => {
+    if (refusalOf(person, facts, 'logAttempt')) return facts;
+    const attempts = [...facts.attempts, { ...attempt, byUserId: person.id, counts: true }];
+    return { ...facts, attempts, status: pathAfterAttempts(facts.status, [attempt]).at(-1)! };
+  }, job);
+}
+
+/** The version to send with an action chosen on `seen`: one's own work since then is no conflict, anyone else's is. */
+export function versionToSend(person: Person, seen: Versioned, latest: Versioned): number {
+  const changedByOthers = latest.history
+    .slice(seen.history.length)
+    .some(({ byUserId, event }) => byUserId !== person.id && ['edited', 'assigned', 'status'].includes(event.type));
+  return (changedByOthers ? seen : latest).version;
 }
 
 /** Voiding an attempt and deleting evidence belong to the author, while the job is open. */

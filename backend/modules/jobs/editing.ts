@@ -3,13 +3,14 @@ import { geocode } from '../geocoding/geocode';
 import { lockForAction } from './guard';
 import { lockJob, recordEvents } from './history';
 import { sortKeyOf } from './ordering';
-import { indexTerms, searchTextOf } from './search';
+import { indexTerms } from './search';
 import type { Member, Tx } from '@/backend/core/context';
 import { AppError } from '@/backend/core/errors';
 import type { JobRow } from '@/backend/core/schema';
 import type { Point } from '@/domain/geo';
 import { CHAIN_START } from '@/domain/history';
 import type { JobEdit, JobField, JobInput } from '@/domain/job';
+import { searchTextOf } from '@/domain/jobSearch';
 
 type Pin = Pick<JobRow, 'lat' | 'lng' | 'pinPrecision'>;
 type Editable = Partial<Pick<JobRow, JobField> & Pin>;

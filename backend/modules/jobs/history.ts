@@ -1,12 +1,13 @@
 /** The only way that a job changes: its row follows from entries appended to its history. */
 import { sortKeyOf } from './ordering';
-import { indexTerms, searchTextOf } from './search';
+import { indexTerms } from './search';
 import { crewOf, requireVisible, viewersOf } from '@/backend/core/access';
 import type { Member, Tx } from '@/backend/core/context';
 import { sha256 } from '@/backend/core/crypto';
 import { bit, type Db, type JobRow } from '@/backend/core/schema';
 import { canonicalJson } from '@/domain/canonical';
 import { historyLink, type HistoryEntry, type HistoryEvent } from '@/domain/history';
+import { searchTextOf } from '@/domain/jobSearch';
 import type { Status } from '@/domain/vocabulary';
 
 /** An update that changes nothing is a row lock on both databases. Take it before reading anything else of the job. */

@@ -3,7 +3,7 @@ import { listAffidavits } from '../affidavits/queries';
 import { listCaptures } from '../captures/queries';
 import { readHistory } from './history';
 import { keyOfDay } from './ordering';
-import { queryWords, rarestMatches } from './search';
+import { rarestMatches } from './search';
 import { visibleTo } from '@/backend/core/access';
 import type { Context, Member } from '@/backend/core/context';
 import { toPage } from '@/backend/core/paging';
@@ -20,6 +20,7 @@ import {
   type StatusEvent,
 } from '@/domain/job';
 import { holdersOf } from '@/domain/jobRules';
+import { queryWords } from '@/domain/jobSearch';
 import { LIMITS } from '@/domain/limits';
 import { addDays, dayIn } from '@/domain/time';
 import { nameOf } from '@/domain/vocabulary';
