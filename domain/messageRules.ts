@@ -15,3 +15,11 @@ export function withMessage(newest: Page<Message>, message: Message): Page<Messa
   if (message.seq <= last) return newest;
   return message.seq === last + 1 ? { ...newest, items: [message, ...newest.items] } : null;
 }
+
+const PREVIEW_CHARS = 140;
+
+/** A message in one short line. */
+export function previewOf({ text }: Pick<Message, 'text'>): string {
+  const letters = [...(text ?? 'Photo').replace(/\s+/g, ' ')];
+  return letters.slice(0, PREVIEW_CHARS).join('') + (letters.length > PREVIEW_CHARS ? '…' : '');
+}

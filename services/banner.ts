@@ -14,7 +14,7 @@ export interface Banner extends BannerContent {
   id: number;
 }
 
-const MOST_SHOWN = 2;
+export const MOST_BANNERS = 2;
 const SHOWN_MS = 5000;
 const PROBLEM_SHOWN_MS = 9000;
 
@@ -34,7 +34,7 @@ export function showBanner(content: BannerContent): void {
   const id = ++lastId;
   bannerStore.setState(({ banners }) => {
     const others = banners.filter(({ title, detail }) => title !== content.title || detail !== content.detail);
-    return { banners: [{ ...content, id }, ...others].slice(0, MOST_SHOWN) };
+    return { banners: [{ ...content, id }, ...others].slice(0, MOST_BANNERS) };
   });
   const isProblem = content.tone === 'danger' || content.tone === 'warning';
   setTimeout(() => dismissBanner(id), isProblem ? PROBLEM_SHOWN_MS : SHOWN_MS);

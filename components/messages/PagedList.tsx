@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { FlatList, type ListRenderItem } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { space } from '@/constants/theme';
+import { useColumnStyle } from '@/hooks/layout';
+import type { Paged } from '@/hooks/paged';
+
+interface Props<Item> {
+  list: Paged<unknown>;
+  items: Item[] | undefined;
+  renderItem: ListRenderItem<Item>;
+  empty: ReactElement;
+  /** Starts at the bottom and grows upwards, as a chat does. */
+  fromBottom?: boolean;
+}
+
+/** A list that fetches more as its end comes near, with its loading, error and empty states. */
+export function PagedList<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  const { list, items, renderItem, empty, fromBottom } = props;
+  const column = useColumnStyle();
+  const inverted = Boolean(fromBottom && items?.length);
+  const more = (): void => void list.fetchNextPage({ cancelRefetch: false });
+  const unloaded = list.error ? <ErrorState error={list.error} onRetry={list.refetch} /> : <Skeleton />;
+  return (
+    <FlatList
+      // On the web a list turns the mouse wheel round only if it is inverted from the start.
+      key={String(inverted)}
+      inverted={inverted}
+      tabIndex={0}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ id }) => id}
+      initialNumToRender={15}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[column, fromBottom ? { paddingTop: space.md } : { gap: space.md }]}
+      onEndReached={() => list.hasNextPage && !list.isError && more()}
+      ListEmptyComponent={list.data ? empty : unloaded}
+      ListFooterComponent={
+        list.hasNextPage ? (
+          <Button label="Show more" variant="text" loading={list.isFetchingNextPage} onPress={more} />
+        ) : null
+      }
+    />
+  );
+}
