@@ -5,6 +5,9 @@ import { countOf } from './text';
 import { dayIn, formatDay, formatMoment, formatTime } from './time';
 import { OUTCOME_LABELS } from './vocabulary';
 
+/** US Letter with margins of an inch, in points. */
+export const PAGE = { width: 612, height: 792, margin: 72 } as const;
+
 export interface Line {
   label: string;
   value: string;

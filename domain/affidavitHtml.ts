@@ -1,16 +1,16 @@
 /** The affidavit as a page for a phone's print engine. It loads nothing and runs nothing. */
-import { codePointLabel, mapText, type AffidavitDocument, type Block } from './affidavitDocument';
+import { codePointLabel, mapText, PAGE, type AffidavitDocument, type Block } from './affidavitDocument';
 import { SIGNATURE_BOX, signaturePath, type Strokes } from './affidavitSignature';
 
-/** US Letter with margins of an inch, in points. */
-export const PAGE = { width: 612, height: 792, margin: 72 } as const;
+/** Android takes its margins and page numbers from this. iOS is given margins by the print call. */
+export const PAGE_RULE = `@page { size: letter; margin: ${PAGE.margin}pt;
+@bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt 'Times New Roman', serif; } }`;
 
 const STYLE = `
-@page { size: letter; margin: ${PAGE.margin}pt; }
 body { margin: 0; font: 11.5pt/1.35 'Times New Roman', serif; color: black; white-space: pre-line; overflow-wrap: anywhere; }
 p { margin: 0 0 8pt; }
 h1, h2, h3, .court { margin: 0; font-size: inherit; font-weight: bold; break-after: avoid; }
-h1, h2, .court { text-transform: uppercase; }
+h1, h2 { text-transform: uppercase; }
 h2 { margin: 16pt 0 6pt; padding-top: 8pt; border-top: 0.5pt solid; }
 .court { margin-bottom: 14pt; font-size: 13pt; text-align: center; }
 table { width: 100%; margin-bottom: 8pt; border-collapse: collapse; table-layout: fixed; font-size: inherit; }
@@ -21,7 +21,8 @@ td, th { padding: 0; vertical-align: top; text-align: left; font-weight: normal;
 .party { margin-left: 72pt; }
 .numbered { padding-left: 24pt; }
 .numbered span { float: left; margin-left: -24pt; }
-.lines { margin-left: 24pt; font-size: 10.5pt; }
+.lines { margin-left: 24pt; font-size: 10.5pt; break-inside: avoid; }
+p + .lines { break-before: avoid; }
 .lines th { width: 92pt; }
 .code { font: 8pt/14pt Menlo, monospace; }
 .closing { margin-top: 14pt; break-inside: avoid; }
@@ -54,12 +55,12 @@ function signatureHtml(strokes: Strokes): string {
   return `<svg width="${width}pt" height="${height}pt" viewBox="0 0 ${width} ${height}"><path d="${signaturePath(strokes)}" ${ink}/></svg>`;
 }
 
-export function affidavitHtml(document: AffidavitDocument, strokes: Strokes): string {
+export function affidavitHtml(document: AffidavitDocument, strokes: Strokes, pageRule: string = PAGE_RULE): string {
   const { title, court, plaintiff, defendant, caseNumber, body, closing, annex, footer } = mapText(document, escape);
   return [
     '<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">`,
-    `<title>${footer}</title><style>${STYLE}</style></head><body>`,
+    `<title>${footer}</title><style>${pageRule}${STYLE}</style></head><body>`,
     `<p class="court">${court}</p><table class="caption"><tr>`,
     `<td>${plaintiff},<p class="party">Plaintiff,</p><p>v.</p>${defendant},<p class="party">Defendant.</p></td>`,
     `<td><p>Case No. ${caseNumber}</p><h1>${title}</h1></td></tr></table>`,

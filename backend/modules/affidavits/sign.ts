@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { throwIfRefused } from '../jobs/guard';
+import { lockVisibleJob, recordEvents, statusEvents } from '../jobs/history';
+import { loadJobDetail } from '../jobs/queries';
+import { announce } from '../notifications/announce';
+import { digestOf, gatherFacts } from './facts';
+import { findAffidavit, readSigned, type AffidavitRow } from './queries';
+import { viewersOf, visibleJob, noSuchJob } from '@/backend/core/access';
+import type { Context, Member, Tx } from '@/backend/core/context';
+import { AppError } from '@/backend/core/errors';
+import type { Db, JobRow, StoredFile } from '@/backend/core/schema';
+import { keepBytes, registerFile } from '@/backend/core/storage';
+import type { AffidavitFacts, SignedAffidavit, SignInput } from '@/domain/affidavit';
+import { affidavitDocument } from '@/domain/affidavitDocument';
+import { SIGNATURE_LIMITS, TOO_FEW_STROKES } from '@/domain/affidavitSignature';
+import { canonicalJson } from '@/domain/canonical';
+import { refusalOf } from '@/domain/jobRules';
+
+/** The PDF that a phone made, waiting in the temporary folder. */
+export type DevicePdf = Omit<StoredFile, 'key'> & { tempPath: string };
+
+/** Missing and invisible get the same answer. */
+export async function visibleAffidavit(
+  db: Db,
+  actor: Member,
+  id: string,
+): Promise<{ affidavit: AffidavitRow; job: JobRow }> {
+  const affidavit = await findAffidavit(db, id);
+  if (!affidavit) throw noSuchJob();
+  return { affidavit, job: await visibleJob(db, actor, affidavit.jobId) };
+}
+
+export function requireSigner(actor: Member, { signerId }: AffidavitRow): void {
+  if (signerId !== actor.id) throw new AppError('forbidden', 'Nobody signs for someone else.');
+}
+
+/** The facts that this request would sign, or null if the same request has already signed them. */
+async function factsToSign(
+  tx: Tx,
+  actor: Member,
+  id: string,
+  { factsDigest, signatureStrokes }: SignInput,
+): Promise<AffidavitFacts | null> {
+  const { affidavit, job } = await visibleAffidavit(tx.db, actor, id);
+  if (affidavit.signedAt) {
+    if (affidavit.factsDigest === factsDigest && affidavit.signatureStrokes === canonicalJson(signatureStrokes))
+      return null;
+    throw new AppError(
+      'wrongState',
+      'This affidavit is already signed. A dispatcher can reopen the job for a correction.',
+    );
+  }
+  const detail = await loadJobDetail(tx.db, job);
+  throwIfRefused(refusalOf(actor, detail, 'signAffidavit'));
+  const facts = await gatherFacts(tx, detail, affidavit);
+  if (digestOf(facts) !== factsDigest) throw new AppError('staleFacts');
+  return facts;
+}
+
+async function keepPdf(ctx: Context, facts: AffidavitFacts, input: SignInput, sent?: DevicePdf): Promise<StoredFile> {
+  const key = `affidavits/${randomUUID()}`;
+  if (sent) {
+    const file = { key, sha256: sent.sha256, sizeBytes: sent.sizeBytes };
+    await ctx.storage.keep(file, sent.tempPath);
+    return file;
+  }
+  const { drawAffidavit } = await import('./pdf');
+  return keepBytes(ctx, key, await drawAffidavit(affidavitDocument(facts), input.signatureStrokes, ctx.now()));
+}
+
+/** The facts are checked before the PDF is made and again after, so that no lock is held meanwhile. */
+export async function signAffidavit(
+  ctx: Context,
+  actor: Member,
+  { id, jobId }: AffidavitRow,
+  input: SignInput,
+  sent?: DevicePdf,
+): Promise<SignedAffidavit> {
+  const { factsDigest, signatureStrokes } = input;
+  if (signatureStrokes.length < SIGNATURE_LIMITS.minStrokes) {
+    throw new AppError('ruleViolated', TOO_FEW_STROKES, { fields: { signatureStrokes: TOO_FEW_STROKES } });
+  }
+  const check = async (tx: Tx): Promise<{ job: JobRow; facts: AffidavitFacts | null }> => ({
+    job: await lockVisibleJob(tx, actor, jobId),
+    facts: await factsToSign(tx, actor, id, input),
+  });
+  const previewed = (await ctx.write(check)).facts;
+  if (!previewed) return readSigned(ctx.db, { id, jobId });
+
+  const pdf = await keepPdf(ctx, previewed, input, sent);
+  try {
+    await ctx.write(async (tx) => {
+      const { job, facts } = await check(tx);
+      if (!facts) return tx.afterCommit(() => ctx.storage.remove(pdf.key));
+      await registerFile(tx, pdf);
+      await tx.db
+        .updateTable('affidavits')
+        .set({
+          signedAt: tx.now,
+          pdfKey: pdf.key,
+          sha256: pdf.sha256,
+          drawnBy: sent ? 'device' : 'server',
+          evidenceIds: JSON.stringify(facts.evidence.map((item) => item.id)),
+          facts: canonicalJson(facts),
+          factsDigest,
+          signatureStrokes: canonicalJson(signatureStrokes),
+        })
+        .where('id', '=', id)
+        .execute();
+      const completed = await recordEvents(tx, job, actor.id, [
+        { type: 'signed', id, sha256: pdf.sha256, factsDigest },
+        ...statusEvents(job.status, ['Completed'], 'signAffidavit'),
+      ]);
+      const others = (await viewersOf(tx.db, completed)).filter((userId) => userId !== actor.id);
+      await announce(tx, actor.id, completed, 'completed', others);
+    });
+  } catch (error) {
+    // After any other failure the commit may have gone through, and then the record needs its file.
+    if (error instanceof AppError) await ctx.storage.remove(pdf.key);
+    throw error;
+  }
+  return readSigned(ctx.db, { id, jobId });
+}
