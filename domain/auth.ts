@@ -25,7 +25,10 @@ export const signInCode = z
   .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'The code has 6 digits.');
 
-const base64url = z.string().max(16_384);
+const base64url = z
+  .string()
+  .max(16_384)
+  .regex(/^[\w-]*={0,2}$/, 'That is not base64url.');
 const credential = { id: base64url, rawId: base64url, type: z.literal('public-key') };
 
 export const passkeyAssertion = z.object({
@@ -45,10 +48,33 @@ export const passkeyAttestation = z.object({
 });
 export type PasskeyAttestation = z.infer<typeof passkeyAttestation>;
 
+const ceremony = { challenge: z.string(), timeout: z.number() };
+const required = z.literal('required');
+
+export const passkeyRequest = z.object({ ...ceremony, rpId: z.string(), userVerification: required });
+export type PasskeyRequest = z.infer<typeof passkeyRequest>;
+
+export const passkeyCreation = z.object({
+  ...ceremony,
+  rp: z.object({ id: z.string(), name: z.string() }),
+  user: z.object({ id: z.string(), name: z.string(), displayName: z.string() }),
+  pubKeyCredParams: z.array(z.object({ type: credential.type, alg: z.number() })),
+  excludeCredentials: z.array(z.object({ type: credential.type, id: z.string() })),
+  authenticatorSelection: z.object({
+    residentKey: required,
+    requireResidentKey: z.boolean(),
+    userVerification: required,
+  }),
+  attestation: z.literal('none'),
+});
+export type PasskeyCreation = z.infer<typeof passkeyCreation>;
+
 export const startInput = z.object({ email });
+export const codeSentRecord = z.object({ expiresIn: z.number() });
 
 export const proofInput = z.object({ code: signInCode.optional(), passkey: passkeyAssertion.optional() });
-export type Proof = z.infer<typeof proofInput>;
+/** A code needs its address. A passkey names its own account, which has to be that address if one is given. */
+export type Proof = z.infer<typeof proofInput> & { email?: string };
 
 export const verifyInput = proofInput.extend({
   email: email.optional(),

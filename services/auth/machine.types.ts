@@ -36,7 +36,7 @@ export interface Session {
   store: StoreApi<SessionState>;
   /** Reads what the device holds. Needs no network, and may be called any number of times. */
   start(): Promise<void>;
-  signIn(proof: Proof & { email?: string }): Promise<void>;
+  signIn(proof: Proof): Promise<void>;
   /** Works offline: the server is told when it can next be reached. */
   signOut(): Promise<void>;
   /** A usable access token, refreshed if need be. Rejects with an ApiFailure. */
