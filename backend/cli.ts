@@ -10,6 +10,7 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
   demo: async () => (await import('./scripts/demo')).demoCommand,
   backup: async () => (await import('./scripts/backup')).backupCommand,
   restore: async () => (await import('./scripts/backup')).restoreCommand,
+  verify: async () => (await import('./scripts/verify')).verifyCommand,
 };
 
 const USAGE = `Usage: process-server-job <command>

@@ -13,7 +13,7 @@ import { bit, type CaptureRow, type Db, type JobRow } from '@/backend/core/schem
 import { canonicalJson } from '@/domain/canonical';
 import type { ParsedCapture } from '@/domain/capture';
 import type { CaptureRecords } from '@/domain/captureRecords';
-import type { HistoryEvent } from '@/domain/history';
+import { countersignedText, type HistoryEvent } from '@/domain/history';
 import { refusalOf, type JobAction } from '@/domain/jobRules';
 import { LIMITS } from '@/domain/limits';
 import { captureStatement } from '@/domain/signing';
@@ -105,7 +105,9 @@ export async function recordCapture<Kind extends CaptureKind>(
   await tx.db.insertInto('captures').values(row).execute();
 
   const digest = sha256(canonicalJson(receiptOf(row)));
-  await recordEvents(tx, job, actor.id, [{ type: 'captured', kind, id, digest, late }, ...(late ? [] : moves)]);
+  const countersignature = tx.ctx.keys.sign(countersignedText(digest, job.historyHead));
+  const captured: HistoryEvent = { type: 'captured', kind, id, digest, countersignature, late };
+  await recordEvents(tx, job, actor.id, [captured, ...(late ? [] : moves)]);
   if (late) await announce(tx, actor.id, job, 'lateArrival', await dispatchersOf(tx.db, job.orgId));
   return { record: await read(), created: true };
 }
