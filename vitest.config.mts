@@ -6,7 +6,7 @@ export default defineConfig({
     extensions: ['.web.ts', '.ts', '.mjs', '.js', '.json'],
   },
   test: {
-    include: ['tests/{domain,api,services}/**/*.test.ts'],
+    include: ['tests/{domain,api,services,operations,package}/**/*.test.ts'],
     globalSetup: 'tests/support/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,

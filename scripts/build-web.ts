@@ -1,8 +1,9 @@
 /** Exports the web app into dist/web, to be served under /app/, with a service worker that lists its files. */
 import { buildSync } from 'esbuild';
 import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { brotliCompressSync, constants } from 'node:zlib';
 import { expo } from './expo';
 
 const OUTPUT = 'dist/web';
@@ -22,3 +23,10 @@ buildSync({
     BUILD: JSON.stringify({ id: id.digest('hex'), files: files.map((file) => file.replaceAll(path.sep, '/')) }),
   },
 });
+
+for (const file of files.filter((name) => /\.(js|css|ttf|wasm)$/.test(name)).map((name) => path.join(OUTPUT, name))) {
+  writeFileSync(
+    `${file}.br`,
+    brotliCompressSync(readFileSync(file), { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  );
+}

@@ -1,13 +1,8 @@
-import { execSync } from 'node:child_process';
+import { findChromium } from '../../scripts/chromium';
 
 /** The installed Chromium, with a fake camera and without its own background traffic. */
 export const launchOptions = (extraArgs = []) => ({
-  executablePath:
-    process.env.CHROMIUM_PATH ||
-    execSync('command -v chromium || command -v chromium-browser || command -v google-chrome || true')
-      .toString()
-      .trim() ||
-    undefined,
+  executablePath: findChromium(),
   args: [
     '--disable-gpu',
     '--disable-quic',

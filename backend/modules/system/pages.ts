@@ -1,4 +1,5 @@
-import express, { Router } from 'express';
+import { Router } from 'express';
+import precompressed from 'express-static-gzip';
 import path from 'node:path';
 import { describeApi } from './openapi';
 import { packageRoot } from '@/backend/core/paths';
@@ -6,11 +7,14 @@ import type { Module } from '@/backend/core/route';
 import { version } from '@/package.json';
 
 const WEB_APP = path.join(packageRoot, 'dist/web');
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br)?$/;
 
 async function createDocs(): Promise<Router> {
   const { serve, setup } = (await import('swagger-ui-express')).default;
-  const options = { customSiteTitle: 'Process Server Job API', swaggerOptions: { url: '/openapi.json', validatorUrl: null } };
+  const options = {
+    customSiteTitle: 'Process Server Job API',
+    swaggerOptions: { url: '/openapi.json', validatorUrl: null },
+  };
   return Router().use(serve).get('/', setup(undefined, options));
 }
 
@@ -24,9 +28,12 @@ export function createPages(modules: Module[]): Router {
     .get('/', (_req, res) => res.redirect('/app/'))
     .use(
       '/app',
-      express.static(WEB_APP, {
-        setHeaders: (res, file) =>
-          res.setHeader('Cache-Control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+      precompressed(WEB_APP, {
+        enableBrotli: true,
+        serveStatic: {
+          setHeaders: (res, file) =>
+            res.setHeader('Cache-Control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+        },
       }),
     )
     .get('/app/{*screen}', (req, res, next) =>
