@@ -11,7 +11,14 @@ export const radius = { chip: 8, input: 12, button: 16, card: 20, sheet: 24, hea
 /** The smallest side of anything that can be tapped. */
 export const TOUCH = 44;
 
-export const layout = { officeFrom: 900, column: 760, rail: 92, dockHeight: 68, dockMargin: 16 } as const;
+export const layout = {
+  officeFrom: 900,
+  column: 760,
+  rail: 92,
+  listPane: 400,
+  dockHeight: 68,
+  dockMargin: 16,
+} as const;
 
 // Poppins has no Greek or Cyrillic. Phones fall back to the system font; a browser would fall back to a serif.
 const fallback = process.env.EXPO_OS === 'web' ? ', system-ui, sans-serif' : '';

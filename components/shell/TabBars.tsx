@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { TABS, type Tab } from '@/constants/tabs';
 import { layout, radius, space } from '@/constants/theme';
 import { useDockOffset } from '@/hooks/layout';
+import { useUnreadCount } from '@/hooks/messages';
 import { makeStyles, useTheme } from '@/hooks/theme';
 
 function open({ href }: Tab): void {
@@ -21,7 +22,7 @@ function open({ href }: Tab): void {
 function TabButtons({ style }: { style: StyleProp<ViewStyle> }): ReactElement[] {
   const styles = useStyles();
   const path = usePathname();
-  const unread = 0;
+  const unread = useUnreadCount();
   return TABS.map((tab) => {
     const active = tab.pages.test(path);
     const count = tab.href === '/messages' ? unread : 0;
