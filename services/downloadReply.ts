@@ -1,7 +1,7 @@
 import { FILE_TYPES } from '@/domain/limits';
 import { readReply, unreachable } from './api';
 
-const SERVED_TYPES: string[] = [...FILE_TYPES, 'application/zip'];
+const SERVED_TYPES: string[] = [...FILE_TYPES, 'application/zip', 'text/csv'];
 
 /** The file's type, if the reply is a file of ours. A hotel's login page also comes with status 200. */
 export async function servedType(

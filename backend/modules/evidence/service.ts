@@ -14,6 +14,8 @@ import type { Db } from '@/backend/core/schema';
 import { evidenceInput } from '@/domain/capture';
 import type { Evidence } from '@/domain/captureRecords';
 import { deletionRefusal } from '@/domain/evidence';
+import { nameForType } from '@/domain/fileType';
+import { cleanLine } from '@/domain/text';
 
 export interface Delivery {
   fields: EvidenceFields;
@@ -39,7 +41,8 @@ async function refuseForeignAttempt(db: Db, attemptId: string, jobId: string): P
 export async function addEvidence(ctx: Context, actor: Member, delivery: Delivery): Promise<Evidence> {
   const { file, arrivedAt, alongside } = delivery;
   const { sha256, mimeType, sizeBytes } = file;
-  const { jobId, takenAt, fileName = file.name, ...fields } = delivery.fields;
+  const { jobId, takenAt, ...fields } = delivery.fields;
+  const fileName = fields.fileName ?? (cleanLine(file.name).slice(0, 255) || nameForType('', mimeType));
   if (fields.sha256 && fields.sha256 !== sha256) throw new AppError('hashMismatch');
   const input = parseInput(evidenceInput, { ...fields, at: takenAt, fileName, sha256 });
 

@@ -79,7 +79,11 @@ export async function storeFile<Result>(
       .where('key', '=', key)
       .where('condemned', '=', 0)
       .executeTakeFirst();
-    if (!numUpdatedRows) throw new AppError('busy');
+    if (!numUpdatedRows) {
+      // Swept by an instance whose clock runs ahead, and so were the spare ones.
+      spareNotes.delete(ctx);
+      throw new AppError('busy');
+    }
     await registerFile(tx, stored);
     tx.afterCommit(() => {
       claimed = true;
