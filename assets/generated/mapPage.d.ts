@@ -1,0 +1,3 @@
+/** Written by scripts/webview-pages.js. */
+declare const html: string;
+export default html;
