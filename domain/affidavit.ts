@@ -115,8 +115,20 @@ export const signedRecord = affidavitRecord.extend({
 });
 export type SignedAffidavit = z.infer<typeof signedRecord>;
 
-/** `sha256` is that of the `file`, where one is sent. */
-export const signInput = z.object({ signatureStrokes, factsDigest: sha256Hex, sha256: sha256Hex.optional() });
+function fromJson(value: string): unknown {
+  try {
+    return JSON.parse(value);
+  } catch {
+    return null;
+  }
+}
+
+/** The fields of a multipart form. `sha256` is that of the `file`, where one is sent. */
+export const signInput = z.object({
+  signatureStrokes: z.string('Send the signature’s strokes as JSON.').transform(fromJson).pipe(signatureStrokes),
+  factsDigest: sha256Hex,
+  sha256: sha256Hex.optional(),
+});
 export type SignInput = z.output<typeof signInput>;
 
 export function servingFact(facts: AffidavitFacts): AttemptFact | undefined {

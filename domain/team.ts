@@ -27,7 +27,17 @@ export const profileEdit = profileForm
   .partial();
 export type ProfileEdit = z.output<typeof profileEdit>;
 
-export const organizationForm = nameForm.extend({ name: requiredLine('Organization name'), timeZone });
+/** "america/new york" is America/New_York. An abbreviation is refused, since "EST" would ignore summer time. */
+const placeZone = requiredLine('Time zone', 64)
+  .overwrite((typed) => typed.replace(/ ?\/ ?/g, '/').replace(/ /g, '_'))
+  .regex(/\/|^UTC$/i, 'Give the time zone as a region and city, such as America/Chicago.')
+  .pipe(timeZone)
+  .transform((typed) => {
+    const known = new Intl.DateTimeFormat('en-US', { timeZone: typed }).resolvedOptions().timeZone;
+    return known.toLowerCase() === typed.toLowerCase() ? known : typed;
+  });
+
+export const organizationForm = nameForm.extend({ name: requiredLine('Organization name'), timeZone: placeZone });
 
 /** The app always asks for a name. A client that sends none leaves the user with the one they have. */
 export const organizationInput = organizationForm.partial({ displayName: true });

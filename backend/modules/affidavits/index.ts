@@ -1,3 +1,4 @@
+import { routes } from './routes';
 import type { Module } from '@/backend/core/route';
 
-export const affidavits: Module = { name: 'Affidavits', routes: [] };
+export const affidavits: Module = { name: 'Affidavits', routes };

@@ -1,4 +1,5 @@
-import { randomUUID } from 'node:crypto';
+import { spool, type SpooledFile } from '../evidence/spool';
+import { storeFile } from '../evidence/store';
 import { throwIfRefused } from '../jobs/guard';
 import { lockVisibleJob, recordEvents, statusEvents } from '../jobs/history';
 import { loadJobDetail } from '../jobs/queries';
@@ -8,16 +9,12 @@ import { findAffidavit, readSigned, type AffidavitRow } from './queries';
 import { viewersOf, visibleJob, noSuchJob } from '@/backend/core/access';
 import type { Context, Member, Tx } from '@/backend/core/context';
 import { AppError } from '@/backend/core/errors';
-import type { Db, JobRow, StoredFile } from '@/backend/core/schema';
-import { keepBytes, registerFile } from '@/backend/core/storage';
+import type { Db, JobRow } from '@/backend/core/schema';
 import type { AffidavitFacts, SignedAffidavit, SignInput } from '@/domain/affidavit';
 import { affidavitDocument } from '@/domain/affidavitDocument';
-import { SIGNATURE_LIMITS, TOO_FEW_STROKES } from '@/domain/affidavitSignature';
+import { SIGNATURE_LIMITS, TOO_FEW_STROKES, type Strokes } from '@/domain/affidavitSignature';
 import { canonicalJson } from '@/domain/canonical';
 import { refusalOf } from '@/domain/jobRules';
-
-/** The PDF that a phone made, waiting in the temporary folder. */
-export type DevicePdf = Omit<StoredFile, 'key'> & { tempPath: string };
 
 /** Missing and invisible get the same answer. */
 export async function visibleAffidavit(
@@ -28,10 +25,6 @@ export async function visibleAffidavit(
   const affidavit = await findAffidavit(db, id);
   if (!affidavit) throw noSuchJob();
   return { affidavit, job: await visibleJob(db, actor, affidavit.jobId) };
-}
-
-export function requireSigner(actor: Member, { signerId }: AffidavitRow): void {
-  if (signerId !== actor.id) throw new AppError('forbidden', 'Nobody signs for someone else.');
 }
 
 /** The facts that this request would sign, or null if the same request has already signed them. */
@@ -57,15 +50,9 @@ async function factsToSign(
   return facts;
 }
 
-async function keepPdf(ctx: Context, facts: AffidavitFacts, input: SignInput, sent?: DevicePdf): Promise<StoredFile> {
-  const key = `affidavits/${randomUUID()}`;
-  if (sent) {
-    const file = { key, sha256: sent.sha256, sizeBytes: sent.sizeBytes };
-    await ctx.storage.keep(file, sent.tempPath);
-    return file;
-  }
+async function drawPdf(ctx: Context, facts: AffidavitFacts, strokes: Strokes): Promise<SpooledFile> {
   const { drawAffidavit } = await import('./pdf');
-  return keepBytes(ctx, key, await drawAffidavit(affidavitDocument(facts), input.signatureStrokes, ctx.now()));
+  return spool(ctx, [await drawAffidavit(affidavitDocument(facts), strokes, ctx.now())]);
 }
 
 /** The facts are checked before the PDF is made and again after, so that no lock is held meanwhile. */
@@ -74,7 +61,7 @@ export async function signAffidavit(
   actor: Member,
   { id, jobId }: AffidavitRow,
   input: SignInput,
-  sent?: DevicePdf,
+  sent: SpooledFile | null,
 ): Promise<SignedAffidavit> {
   const { factsDigest, signatureStrokes } = input;
   if (signatureStrokes.length < SIGNATURE_LIMITS.minStrokes) {
@@ -87,37 +74,31 @@ export async function signAffidavit(
   const previewed = (await ctx.write(check)).facts;
   if (!previewed) return readSigned(ctx.db, { id, jobId });
 
-  const pdf = await keepPdf(ctx, previewed, input, sent);
-  try {
-    await ctx.write(async (tx) => {
-      const { job, facts } = await check(tx);
-      if (!facts) return tx.afterCommit(() => ctx.storage.remove(pdf.key));
-      await registerFile(tx, pdf);
-      await tx.db
-        .updateTable('affidavits')
-        .set({
-          signedAt: tx.now,
-          pdfKey: pdf.key,
-          sha256: pdf.sha256,
-          drawnBy: sent ? 'device' : 'server',
-          evidenceIds: JSON.stringify(facts.evidence.map((item) => item.id)),
-          facts: canonicalJson(facts),
-          factsDigest,
-          signatureStrokes: canonicalJson(signatureStrokes),
-        })
-        .where('id', '=', id)
-        .execute();
-      const completed = await recordEvents(tx, job, actor.id, [
-        { type: 'signed', id, sha256: pdf.sha256, factsDigest },
-        ...statusEvents(job.status, ['Completed'], 'signAffidavit'),
-      ]);
-      const others = (await viewersOf(tx.db, completed)).filter((userId) => userId !== actor.id);
-      await announce(tx, actor.id, completed, 'completed', others);
-    });
-  } catch (error) {
-    // After any other failure the commit may have gone through, and then the record needs its file.
-    if (error instanceof AppError) await ctx.storage.remove(pdf.key);
-    throw error;
-  }
+  const pdf = sent ?? (await drawPdf(ctx, previewed, signatureStrokes));
+  await storeFile(ctx, 'affidavits', pdf, async (tx, { key, claim }) => {
+    const { job, facts } = await check(tx);
+    if (!facts) return;
+    await claim();
+    await tx.db
+      .updateTable('affidavits')
+      .set({
+        signedAt: tx.now,
+        pdfKey: key,
+        sha256: pdf.sha256,
+        drawnBy: sent ? 'device' : 'server',
+        evidenceIds: JSON.stringify(facts.evidence.map((item) => item.id)),
+        facts: canonicalJson(facts),
+        factsDigest,
+        signatureStrokes: canonicalJson(signatureStrokes),
+      })
+      .where('id', '=', id)
+      .execute();
+    const completed = await recordEvents(tx, job, actor.id, [
+      { type: 'signed', id, sha256: pdf.sha256, factsDigest },
+      ...statusEvents(job.status, ['Completed'], 'signAffidavit'),
+    ]);
+    const others = (await viewersOf(tx.db, completed)).filter((userId) => userId !== actor.id);
+    await announce(tx, actor.id, completed, 'completed', others);
+  });
   return readSigned(ctx.db, { id, jobId });
 }

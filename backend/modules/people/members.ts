@@ -1,3 +1,5 @@
+import { logSecurityEvent } from '../auth/securityLog';
+import { endSessionsOf } from '../auth/sessions';
 import { releaseSubServers, setStanding, type Standing } from './standing';
 import { findMember, lockTeamAs, requireParent, tellTeam, toUser } from './team';
 import { visibleTo } from '@/backend/core/access';
@@ -9,6 +11,7 @@ import type { Page } from '@/domain/fields';
 import { OPEN } from '@/domain/jobRules';
 import type { User } from '@/domain/people';
 import { canManage, type Member, type MemberEdit } from '@/domain/team';
+import { ROLE_LABELS } from '@/domain/vocabulary';
 
 /** Everyone sees the active members. Deactivated ones show only to those who could reactivate them. */
 export async function listMembers(
@@ -65,7 +68,16 @@ export async function editMember(tx: Tx, actor: Caller, id: string, edit: Member
 
   const standing = await standingAfter(tx.db, member, edit);
   await setStanding(tx, member, standing, actor.id);
-  if (standing.role !== member.role) await releaseSubServers(tx, member, actor.id);
+  const who = { userId: id, byUserId: actor.id };
+  if (standing.role !== member.role) {
+    await releaseSubServers(tx, member, actor.id);
+    const detail = `${ROLE_LABELS[member.role!]} to ${ROLE_LABELS[standing.role!]}`;
+    await logSecurityEvent(tx, { type: 'roleChanged', ...who, detail });
+  }
+  if (standing.active !== member.active) {
+    if (!standing.active) await endSessionsOf(tx, id, actor.id);
+    await logSecurityEvent(tx, { type: standing.active ? 'reactivated' : 'deactivated', ...who });
+  }
   await tellTeam(tx, actor.orgId);
   return toUser({ ...member, ...standing });
 }

@@ -1,0 +1,24 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
+import { affidavitDocument, PAGE } from '@/domain/affidavitDocument';
+import { affidavitHtml, PAGE_RULE } from '@/domain/affidavitHtml';
+import type { PrintAffidavit } from './printer.types';
+
+export const printAffidavit: PrintAffidavit = async (facts, strokes) => {
+  const { width, height, margin } = PAGE;
+  const { uri } = await printToFileAsync({
+    html: affidavitHtml(affidavitDocument(facts), strokes, Platform.OS === 'ios' ? '' : PAGE_RULE),
+    width,
+    height,
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
+    // Otherwise Android prints at the user's text size.
+    textZoom: 100,
+  });
+  const file = new File(uri);
+  try {
+    return await file.bytes();
+  } finally {
+    file.delete();
+  }
+};
