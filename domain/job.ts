@@ -33,8 +33,17 @@ const jobFields = z.object({
   /** A day, or a moment. */
   receivedAt: z.union([day('Date received'), instant('Date received')], 'Date received must be a date.').optional(),
 });
-export const JOB_FIELDS = jobFields.keyof().options;
-export type JobField = (typeof JOB_FIELDS)[number];
+export type JobField = keyof typeof jobFields.shape;
+
+/** In a form, a date that was not chosen is empty. */
+export const jobForm = jobFields.extend({
+  dueDate: z.string().min(1, 'Due date is required.').pipe(jobFields.shape.dueDate),
+  receivedAt: z
+    .string()
+    .transform((value) => value || undefined)
+    .pipe(jobFields.shape.receivedAt),
+});
+export type JobFormOutput = z.output<typeof jobForm>;
 
 const version = z.int('Send the version of the job that you are changing.').min(0);
 
@@ -52,8 +61,14 @@ export type JobEdit = z.output<typeof jobEdit>;
 export const assignInput = z.object({ assigneeId: uuid, version });
 export const pinInput = z.object({ lat: latitude, lng: longitude, version });
 
+const reasonText = paragraph('Reason', 1000);
+export const reasonForms = {
+  optional: z.object({ reason: reasonText }),
+  required: z.object({ reason: reasonText.min(1, 'Reason is required.') }),
+};
+
 export const statusInput = z
-  .object({ action: z.enum(STATUS_ACTIONS), version, reason: orNull(paragraph('Reason', 1000)) })
+  .object({ action: z.enum(STATUS_ACTIONS), version, reason: orNull(reasonText) })
   .refine(({ action, reason }) => action !== 'reopen' || reason, {
     path: ['reason'],
     message: 'Give a reason for reopening.',

@@ -185,6 +185,11 @@ export function withdrawalRefusal(person: Person, job: { status: Status }, item:
   return isOpen(job.status) ? null : { code: 'wrongState' };
 }
 
+/** A person's late attempts, which count if the job is handed back to them. */
+export function awaitingHandBack(attempts: Attempt[], userId: string | null): Attempt[] {
+  return attempts.filter(({ byUserId, late, counts, voidedAt }) => byUserId === userId && late && !counts && !voidedAt);
+}
+
 /** Everyone to whom the job was ever assigned. */
 export function holdersOf(history: HistoryEntry[]): string[] {
   return history.flatMap(({ event }) => (event.type === 'assigned' && event.to ? [event.to] : []));

@@ -8,12 +8,24 @@ import { api, ApiFailure } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { detailQuery, reloadJob, settleJob, storeJob } from '@/services/jobs';
 
-export { jobKeys, settleJob } from '@/services/jobs';
+export { heldJob, jobKeys, settleJob } from '@/services/jobs';
 
 export type JobChange<Input> = UseMutationResult<JobDetail, Error, Input>;
 
 export const failedWith = (error: unknown, code: ErrorCode): boolean =>
   error instanceof ApiFailure && error.code === code;
+
+/** Why a change was not made, for a banner or a notice. */
+export function describeFailure(error: Error): { title: string; detail?: string } {
+  const title = error.message;
+  if (failedWith(error, 'staleVersion')) return { title, detail: 'It has been reloaded. Check it and try again.' };
+  const unreachable = error instanceof ApiFailure && error.kind === 'unreachable';
+  return unreachable ? { title, detail: 'This needs a connection. Try again when you have one.' } : { title };
+}
+
+export function useRefreshJob(id: string): JobChange<void> {
+  return useMutation({ mutationFn: () => settleJob(id) });
+}
 
 export function useJob(id: string): UseQueryResult<JobDetail> {
   return useQuery(detailQuery(id));

@@ -37,6 +37,8 @@ const fetchJob = (id: string): Promise<JobDetail> => api.get(`/jobs/${encodeURIC
 export const detailQuery = (id: string): ReturnType<typeof queryOptions<JobDetail, Error, JobDetail, string[]>> =>
   queryOptions({ queryKey: jobKeys.detail(id), queryFn: () => fetchJob(id) });
 
+export const heldJob = (id: string): JobDetail | undefined => queryClient.getQueryData(jobKeys.detail(id));
+
 /** Shows a job that the server has just answered with, unless a newer one came first, and refreshes the lists. */
 export function storeJob(job: JobDetail): JobDetail {
   queryClient.setQueryData<JobDetail>(jobKeys.detail(job.id), (held) =>

@@ -1,16 +1,16 @@
 /** Keeps the list, and every open job assigned to the user, ready for a place with no signal. */
 import { InfiniteQueryObserver } from '@tanstack/react-query';
-import type { Job, JobDetail } from '@/domain/job';
+import type { Job } from '@/domain/job';
 import { isOpen } from '@/domain/jobRules';
 import type { Person } from '@/domain/people';
-import { detailQuery, jobKeys, jobsIn, listQuery } from './jobs';
+import { detailQuery, heldJob, jobKeys, jobsIn, listQuery } from './jobs';
 import { queryClient } from './queryCache';
 
 const AT_ONCE = 4;
 
 async function fetchDetails(person: Person, jobs: Job[]): Promise<void> {
   const wanted = jobs.filter((job) => {
-    const held = queryClient.getQueryData<JobDetail>(jobKeys.detail(job.id));
+    const held = heldJob(job.id);
     return held ? held.updatedAt !== job.updatedAt : job.assigneeId === person.id && isOpen(job.status);
   });
   for (let from = 0; from < wanted.length; from += AT_ONCE) {

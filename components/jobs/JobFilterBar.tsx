@@ -5,8 +5,12 @@ import { Input } from '@/components/ui/Input';
 import { STATUS_LOOK } from '@/constants/status';
 import { space } from '@/constants/theme';
 import { LIMITS } from '@/domain/limits';
-import { STATUSES } from '@/domain/vocabulary';
+import { canManage } from '@/domain/team';
+import { countOf } from '@/domain/text';
+import { nameOf, STATUSES } from '@/domain/vocabulary';
 import { clearJobFilters, setJobFilters, useJobFilters } from '@/hooks/jobList';
+import { useMembers } from '@/hooks/people';
+import { useMe } from '@/hooks/session';
 import { FilterChip } from './FilterChip';
 
 const STATUS_OPTIONS = STATUSES.map((value) => ({
@@ -22,6 +26,7 @@ const DUE_OPTIONS = [
 /** `children` are the buttons beside the search field. */
 export function JobFilterBar({ children }: { children: ReactNode }): ReactElement {
   const filters = useJobFilters();
+  const { role } = useMe();
   return (
     <>
       <View style={styles.line}>
@@ -55,6 +60,7 @@ export function JobFilterBar({ children }: { children: ReactNode }): ReactElemen
           value={filters.status}
           onChange={(status) => setJobFilters({ status })}
         />
+        {role !== 'subServer' && <AssigneeFilter value={filters.assigneeId} />}
         {DUE_OPTIONS.map(({ value, label }) => (
           <Chip
             key={value}
@@ -67,6 +73,29 @@ export function JobFilterBar({ children }: { children: ReactNode }): ReactElemen
         {Object.values(filters).some(Boolean) && <Chip label="Reset" icon="close" onPress={clearJobFilters} />}
       </ScrollView>
     </>
+  );
+}
+
+function AssigneeFilter({ value }: { value: string | undefined }): ReactElement | null {
+  const me = useMe();
+  const options = (useMembers().data ?? [])
+    .filter((member) => member.id === me.id || canManage(me, member))
+    .filter((member) => member.role !== 'dispatcher' || member.openJobs > 0)
+    .map((member) => ({
+      value: member.id,
+      label: nameOf(member),
+      hint: countOf(member.openJobs, 'open job'),
+      icon: 'person-outline' as const,
+    }));
+  if (options.every((option) => option.value === me.id)) return null;
+  return (
+    <FilterChip
+      name="Assignee"
+      anyLabel="Anyone"
+      options={options}
+      value={value}
+      onChange={(assigneeId) => setJobFilters({ assigneeId })}
+    />
   );
 }
 

@@ -2,7 +2,9 @@ import { router, usePathname } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { DistanceNote, LocateMeButton } from '@/components/location/LocateMe';
+import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 import { LastSynced } from '@/components/outbox/LastSynced';
+import { Appear } from '@/components/ui/Appear';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -34,8 +36,10 @@ export function JobListScreen(): ReactElement {
   const canCreate = me.role === 'dispatcher';
 
   const renderJob = useCallback<ListRenderItem<Job>>(
-    ({ item }) => (
-      <JobCard job={item} today={today} own={item.assigneeId === me.id} selected={item.id === selectedId} />
+    ({ item, index }) => (
+      <Appear index={index}>
+        <JobCard job={item} today={today} own={item.assigneeId === me.id} selected={item.id === selectedId} />
+      </Appear>
     ),
     [today, me.id, selectedId],
   );
@@ -60,7 +64,7 @@ export function JobListScreen(): ReactElement {
     </View>
   );
   return (
-    <Screen scroll={false} header={<Header title="Jobs" />}>
+    <Screen scroll={false} header={<Header title="Jobs" actions={<NotificationsButton />} />}>
       <FlatList
         testID="job-list"
         data={list.jobs}

@@ -8,7 +8,7 @@ import type { JobRow } from '@/backend/core/schema';
 import type { Attempt } from '@/domain/captureRecords';
 import type { HistoryEvent } from '@/domain/history';
 import type { JobDetail, StatusInput } from '@/domain/job';
-import { canAssignTo, holdersOf, pathAfterAttempts, servingAttempt } from '@/domain/jobRules';
+import { awaitingHandBack, canAssignTo, holdersOf, pathAfterAttempts, servingAttempt } from '@/domain/jobRules';
 import type { Status, StatusAction } from '@/domain/vocabulary';
 
 /** The entries that give a job to someone, or to nobody. The new holder's late attempts count from then on. */
@@ -19,9 +19,7 @@ export function handOver(
   cause: string,
   reason: string | null = null,
 ): HistoryEvent[] {
-  const adopted = attempts.filter(
-    (attempt) => attempt.byUserId === to && attempt.late && !attempt.counts && !attempt.voidedAt,
-  );
+  const adopted = awaitingHandBack(attempts, to);
   const status = to ? 'Assigned' : 'Unassigned';
   const events: HistoryEvent[] = [
     { type: 'assigned', from: job.assigneeId, to },

@@ -1,0 +1,1 @@
+export { LogAttemptScreen as default } from '@/components/attempts/LogAttemptScreen';

@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Input } from '@/components/ui/Input';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { JobDetail } from '@/domain/job';
+import { awaitingHandBack, canAssignTo, holdersOf } from '@/domain/jobRules';
+import type { Member } from '@/domain/team';
+import { countOf, searchWords } from '@/domain/text';
+import { nameOf, ROLE_LABELS } from '@/domain/vocabulary';
+import { failedWith, useAssignJob } from '@/hooks/jobs';
+import { useOnline } from '@/hooks/network';
+import { useMembers } from '@/hooks/people';
+import { useMe } from '@/hooks/session';
+import { ChangeFailure } from './ChangeFailure';
+
+const SEARCH_FROM = 8;
+
+export function AssignSheet({ job, onClose }: { job: JobDetail; onClose: () => void }): ReactElement {
+  const me = useMe();
+  const online = useOnline();
+  const members = useMembers();
+  const change = useAssignJob(job.id);
+  const [opened] = useState(job);
+  const [search, setSearch] = useState('');
+
+  const holders = holdersOf(job.history);
+  const eligible = members.data?.filter((member) => member.id !== job.assigneeId && canAssignTo(me, member, holders));
+  const isSought = (member: Member): boolean =>
+    searchWords(search).every((word) => searchWords(nameOf(member)).join(' ').includes(word));
+
+  function hintFor({ id, role }: Member): string {
+    const late = awaitingHandBack(job.attempts, id).length;
+    if (late > 0) return `Hand back: ${countOf(late, 'late attempt')} will count`;
+    return holders.includes(id) ? 'Had this job before' : ROLE_LABELS[role!];
+  }
+  function assign(assigneeId: string): void {
+    const seen = failedWith(change.error, 'staleVersion') ? job : opened;
+    change.mutate({ assigneeId, seen }, { onSuccess: onClose });
+  }
+  function invite(): void {
+    onClose();
+    router.push('/settings/team');
+  }
+
+  return (
+    <Sheet
+      visible
+      title="Assign job"
+      subtitle={job.assigneeName ? `Now with ${job.assigneeName}` : job.recipientName}
+      onClose={onClose}
+    >
+      {!online && !change.error && (
+        <Notice tone="warning" icon="cloud-offline" message="Assigning needs a connection." />
+      )}
+      <ChangeFailure error={change.error} />
+      {!eligible &&
+        (members.error ? <ErrorState error={members.error} onRetry={members.refetch} /> : <Skeleton count={2} />)}
+      {eligible?.length === 0 && (
+        <Notice
+          title="Nobody to assign to"
+          message={
+            me.role === 'dispatcher'
+              ? 'Invite a server to your team first.'
+              : 'You can hand jobs to your own sub-servers.'
+          }
+          action={{ label: 'Invite someone', onPress: invite }}
+        />
+      )}
+      {eligible && eligible.length >= SEARCH_FROM && (
+        <Input
+          label="Find a person"
+          hideLabel
+          placeholder="Find a person"
+          icon="search"
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      {eligible?.some(isSought) && (
+        <Card padded={false}>
+          {eligible.filter(isSought).map((member) => (
+            <Row
+              key={member.id}
+              left={<Avatar name={nameOf(member)} size={40} round />}
+              label={nameOf(member)}
+              hint={hintFor(member)}
+              value={countOf(member.openJobs, 'open job')}
+              right={change.isPending && change.variables.assigneeId === member.id && <ActivityIndicator aria-hidden />}
+              disabled={change.isPending}
+              onPress={() => assign(member.id)}
+            />
+          ))}
+        </Card>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { jobForm, type JobFormOutput } from '@/domain/job';
+import type { JobValues } from '@/utils/jobForm';
+
+export type JobFormState = UseFormReturn<JobValues, unknown, JobFormOutput>;
+
+/** `onChange` hears every keystroke, to keep a draft. */
+export function useJobForm(defaultValues: JobValues, onChange: (values: JobValues) => void): JobFormState {
+  const resolver = zodResolver(jobForm) as Resolver<JobValues, unknown, JobFormOutput>;
+  const form = useForm({ resolver, defaultValues });
+  const report = useEffectEvent(onChange);
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: ({ values }) => report(values) }), [form]);
+  return form;
+}
