@@ -28,6 +28,7 @@ export const messageQuery = pageQuery.extend({
     .optional(),
 });
 
+/** The size is that of its thumbnail, which is upright. */
 export const imageRecord = z.object({ id: z.string(), width: z.number(), height: z.number() });
 export type ChatImage = z.infer<typeof imageRecord>;
 

@@ -12,6 +12,7 @@ import type { Conversation } from '@/domain/message';
 import { previewOf } from '@/domain/messageRules';
 import { useMe } from '@/hooks/session';
 import { makeStyles } from '@/hooks/theme';
+import { useTimeZone } from '@/hooks/today';
 import { subjectOf, whenLabel } from '@/utils/chat';
 
 const DISC = 56;
@@ -30,10 +31,11 @@ interface Props {
 export const ConversationCard = memo(function ConversationCard({ conversation, selected }: Props): ReactElement {
   const styles = useStyles();
   const me = useMe();
+  const zone = useTimeZone();
   const { id, jobId, title, lastMessage, unreadCount } = conversation;
   const subject = subjectOf(conversation);
   const words = lastWords(conversation, me.id);
-  const when = lastMessage && whenLabel(lastMessage.createdAt, me.organization?.timeZone ?? 'UTC');
+  const when = lastMessage && whenLabel(lastMessage.createdAt, zone);
   return (
     <Card
       tone="messaging"

@@ -25,8 +25,6 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
   const unloaded = list.error ? <ErrorState error={list.error} onRetry={list.refetch} /> : <Skeleton />;
   return (
     <FlatList
-      // On the web a list turns the mouse wheel round only if it is inverted from the start.
-      key={String(inverted)}
       inverted={inverted}
       tabIndex={0}
       data={items}

@@ -23,12 +23,13 @@ export const notices: Notices = {
         importance: system.AndroidImportance.HIGH,
       });
     }
-    if ((await system.getPermissionsAsync()).status === 'undetermined') await notices.ask();
+    if ((await notices.permission()) === 'unasked') await notices.ask();
   },
   async permission() {
     const answer = await library()?.getPermissionsAsync();
     if (!answer) return 'unavailable';
     if (answer.granted) return 'granted';
+    // Android's `status` reads 'denied' before anyone has been asked.
     return answer.canAskAgain ? 'unasked' : 'denied';
   },
   ask: async () => void (await library()?.requestPermissionsAsync()),

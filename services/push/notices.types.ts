@@ -16,7 +16,7 @@ export type NoticePermission = 'granted' | 'unasked' | 'denied' | 'unavailable';
 /** The system's own notices, shown while the app is not in front. */
 export interface Notices {
   isInFront(): boolean;
-  /** Does what can be done without a tap. A phone asks for permission here, once. */
+  /** Does what can be done without a tap. A phone asks for permission here. */
   prepare(): Promise<void>;
   permission(): Promise<NoticePermission>;
   /** Call it from a tap. */

@@ -1,3 +1,6 @@
+import { admitToJobChat } from '../messages/inboxes';
+import { notify } from './store';
+import { crewOf } from '@/backend/core/access';
 import type { Tx } from '@/backend/core/context';
 import type { JobRow } from '@/backend/core/schema';
 import type { NotificationType } from '@/domain/vocabulary';
@@ -9,4 +12,7 @@ export async function announce(
   job: JobRow,
   type: NotificationType,
   userIds: string[],
-): Promise<void> {}
+): Promise<void> {
+  if (type === 'assigned') await admitToJobChat(tx, job.id, crewOf(job));
+  await notify(tx, userIds, { type, byUserId, job });
+}
