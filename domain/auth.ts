@@ -25,6 +25,33 @@ export const signInCode = z
   .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'The code has 6 digits.');
 
+const NOT_AN_ADDRESS = 'Enter an address like jobs.yourfirm.com.';
+
+/** Takes a bare host, any page of the web app, or a whole invite link. */
+function originIn(typed: string): string | null {
+  try {
+    const invited = /^processserverjob[\w.]*:.*[?&]server=([^&]+)/i.exec(typed)?.[1];
+    const address = invited ? decodeURIComponent(invited) : typed;
+    const { protocol, host } = new URL(address.includes('://') ? address : `https://${address}`);
+    const origin = `${protocol}//${host}`.toLowerCase();
+    // The phones' URL parser leaves other scripts as they are, and those can pass for a familiar name.
+    return /^https?:\/\/[a-z0-9.:[\]-]+$/.test(origin) ? origin : null;
+  } catch {
+    return null;
+  }
+}
+
+export function serverForm(allowPlainHttp: boolean): z.ZodType<{ address: string }, { address: string }> {
+  const address = requiredLine('Server address', 2000)
+    .transform(originIn)
+    .pipe(z.string(NOT_AN_ADDRESS))
+    .refine(
+      (origin) => allowPlainHttp || origin.startsWith('https:'),
+      'Plain HTTP is not safe. Use the https:// address.',
+    );
+  return z.object({ address });
+}
+
 const base64url = z
   .string()
   .max(16_384)

@@ -12,6 +12,7 @@ export const device: Device = {
   name: () => modelName ?? osName ?? 'Phone',
   defaultServerUrl: () => process.env.EXPO_PUBLIC_SERVER_URL ?? '',
   usesCookie: false,
+  isSecure: () => true,
   plain: {
     get: (key) => AsyncStorage.getItem(key),
     set: (key, value) => AsyncStorage.setItem(key, value),

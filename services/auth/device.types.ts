@@ -19,8 +19,10 @@ export interface Device {
   name(): string;
   /** The server to use until the user names another. */
   defaultServerUrl(): string;
-  /** True where the refresh token lives in an HttpOnly cookie. */
+  /** True in a browser: the refresh token lives in an HttpOnly cookie, and the server is the page's own. */
   usesCookie: boolean;
+  /** False for a page on plain HTTP away from localhost, which browsers deny locks, keys, camera and location. */
+  isSecure(): boolean;
   /** Goes with the app when it is uninstalled. */
   plain: KeyValueStore;
   /** May outlive the app, and may be locked. */

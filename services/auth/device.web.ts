@@ -24,6 +24,7 @@ export const device: Device = {
   name: () => `${recognise(BROWSERS) ?? 'Browser'} on ${recognise(SYSTEMS) ?? 'a computer'}`,
   defaultServerUrl: () => location.origin,
   usesCookie: true,
+  isSecure: () => isSecureContext,
   plain: secrets,
   secret: secrets,
   randomId: () => crypto.randomUUID(),

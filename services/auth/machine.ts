@@ -237,7 +237,14 @@ export function createSession({ clock, device, transport }: SessionDependencies)
       await device.exclusive(async () => {
         const { serverUrl } = store.getState();
         const body = { ...proof, deviceName: device.name(), cookie: device.usesCookie };
-        const grant = await requestGrant(`${serverUrl}/auth/verify`, body);
+        const grant = await requestGrant(`${serverUrl}/auth/verify`, body).catch(async (error: unknown) => {
+          // Someone whose session had already lapsed learns only now that they may not come back.
+          const waiting =
+            error instanceof ApiFailure && error.code === 'deactivated' ? await vault.profile.read() : null;
+          if (waiting?.serverUrl === serverUrl && waiting.user.email === proof.email)
+            await publish({ ...waiting, lapsed: 'deactivated' });
+          throw error;
+        });
         // An entry that can no longer be read would block every later write.
         await vault.credentials.read().catch(() => vault.credentials.write(null));
         await adopt(grant, serverUrl, 0);
@@ -247,7 +254,7 @@ export function createSession({ clock, device, transport }: SessionDependencies)
     },
 
     async signOut() {
-      const { user } = store.getState();
+      const user = store.getState().user ?? store.getState().lapsed?.user;
       if (!user) return;
       underWay?.abort();
       await device.exclusive(async () => {

@@ -1,0 +1,63 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { AUTH, type Proof } from '@/domain/auth';
+import { api } from '@/services/api';
+import { device } from '@/services/auth/device';
+import { askForPasskey } from '@/services/auth/passkeys';
+import { awaitedCodeStore, requestCode, type AwaitedCode } from '@/services/auth/signIn';
+import { haptics } from '@/services/haptics';
+import { session } from '@/services/session';
+
+export { connectTo } from '@/services/auth/signIn';
+
+export const choosesServer = !device.usesCookie;
+export const { isSecure } = device;
+
+/** What a code or passkey is given for. */
+export type Purpose = 'signIn' | 'freshProof';
+
+const PRESENT: Record<Purpose, (proof: Proof) => Promise<void>> = {
+  signIn: (proof) => session.signIn(proof),
+  freshProof: (proof) => api.post('/auth/proof', proof),
+};
+
+/** Without a code it asks for a passkey. It gives false if the user backs out of that. */
+export function useProof(purpose: Purpose, onProved?: () => void): UseMutationResult<boolean, Error, Proof> {
+  return useMutation({
+    async mutationFn(proof: Proof) {
+      const passkey = proof.code ? undefined : await askForPasskey();
+      if (passkey === null) return false;
+      await PRESENT[purpose]({ ...proof, passkey });
+      haptics.success();
+      return true;
+    },
+    onSuccess: (proved) => proved && onProved?.(),
+    onError: () => haptics.error(),
+  });
+}
+
+export function useRequestCode(): UseMutationResult<AwaitedCode, Error, string> {
+  return useMutation({ mutationFn: requestCode });
+}
+
+export function useAwaitedCode(): AwaitedCode | null {
+  return useStore(awaitedCodeStore).awaited;
+}
+
+function everySecond(listener: () => void): () => void {
+  const timer = setInterval(listener, 1000);
+  return () => clearInterval(timer);
+}
+
+export function useIsStillGood(code: AwaitedCode | null): boolean {
+  return useSyncExternalStore(everySecond, () => code !== null && Date.now() < code.sentAt + AUTH.codeMs);
+}
+
+export function useSecondsToResend({ sentAt }: AwaitedCode): number {
+  return useSyncExternalStore(everySecond, () => {
+    // A clock that was put back must not lengthen the wait.
+    const waited = Math.abs(Date.now() - sentAt);
+    return Math.max(0, Math.ceil((AUTH.resendAfterMs - waited) / 1000));
+  });
+}
