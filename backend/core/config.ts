@@ -42,6 +42,8 @@ const settings = z
     message: 'needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',
   });
 
+export const SETTING_NAMES = Object.keys(settings.shape);
+
 export interface BucketConfig {
   url: string;
   region: string;

@@ -12,7 +12,13 @@ export function openPostgres(connectionString: string, log: Logger): DatabaseHan
   const types = new pg.TypeOverrides();
   // Counts and sizes are numbers on SQLite, and far below 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const options = { connectionString, types, connectionTimeoutMillis: 5000, keepAlive: true };
+  const options = {
+    connectionString,
+    types,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   const pool = new pg.Pool(options);
   // A lost connection fails the query that is using it; unheard, its error event would end the process.
   pool.on('error', (error) => log.warn('A database connection was lost.', { error }));

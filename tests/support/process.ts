@@ -1,9 +1,19 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { freshStores, TEST_SETTINGS } from './stores';
 
 export const CLI = path.resolve('dist/server/cli.mjs');
+
+/** Runs one of the built commands to its end. */
+export function runCommand(args, env = {}): Promise<{ code: number; output: string }> {
+  return new Promise((resolve) => {
+    execFile(process.execPath, [CLI, ...args], { env, cwd: tmpdir() }, (error, stdout, stderr) =>
+      resolve({ code: error ? Number(error.code ?? 1) : 0, output: stdout + stderr }),
+    );
+  });
+}
 
 /**
  * The built server (`npm run build:server`) as a process of its own, for browsers, jest, benchmarks and kills.
