@@ -8,7 +8,7 @@ const path = require('node:path');
 
 const root = path.dirname(require.resolve('../package.json'));
 
-const ENTRIES = { mapPage: 'components/map/leaflet/page.ts', scannerPage: 'services/barcodes/page.ts' };
+const ENTRIES = { mapPage: 'components/map/leaflet/page.ts', scannerPage: 'components/scanner/page.ts' };
 
 /** @param {keyof typeof ENTRIES} name @returns {string} */
 function buildPage(name) {

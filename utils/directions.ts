@@ -1,5 +1,6 @@
 import { pointOf } from '@/domain/geo';
 import type { Job } from '@/domain/job';
+import { onOneLine } from './jobs';
 
 export type Destination = Pick<Job, 'address' | 'lat' | 'lng' | 'pinPrecision'>;
 
@@ -11,7 +12,7 @@ export function directionsLink(job: Destination, kind: 'geo' | 'apple'): string 
   const pin = pointOf(job);
   const at = pin && `${pin.lat},${pin.lng}`;
   const isExact = pin && job.pinPrecision === 'manual';
-  const address = encodeURIComponent(job.address.replace(/,?\s*\n\s*/g, ', '));
+  const address = encodeURIComponent(onOneLine(job.address));
   if (kind === 'geo') return `geo:${at ?? '0,0'}?q=${isExact ? at : address}`;
   return `https://maps.apple.com/?${isExact ? `daddr=${at}` : `q=${address}${at ? `&sll=${at}` : ''}`}`;
 }

@@ -1,14 +1,8 @@
-import path from 'node:path';
 import * as z from 'zod';
-import { TileCache } from './cache';
-import { Painter } from './painter';
+import { createTileSource, type TileSource } from './source';
 import type { Context } from '@/backend/core/context';
 import { route, type Module } from '@/backend/core/route';
 import { TILE_THEMES, ZOOM } from '@/domain/tiles';
-
-/** The route needs no token, so these bound what a stranger can make the server spend. */
-const CACHE_BYTES = 256 * 1024 * 1024;
-const PAINTER_LIMITS = { waiting: 200, idleMs: 120_000 };
 
 const FRESH_SECONDS = 30 * 86_400;
 
@@ -20,23 +14,7 @@ const tileParams = z
   .object({ theme: z.enum(TILE_THEMES), z: index, x: index, y: index })
   .refine((tile) => tile.z <= ZOOM.max && Math.max(tile.x, tile.y) < 2 ** tile.z);
 
-interface TileSource {
-  painter: Painter;
-  cache: TileCache;
-}
-
 const sources = new WeakMap<Context, TileSource>();
-
-function sourceOf(ctx: Context): TileSource {
-  const source = sources.get(ctx) ?? {
-    painter: new Painter(PAINTER_LIMITS),
-    cache: new TileCache(path.join(ctx.cacheDir, 'tiles'), CACHE_BYTES, (error) =>
-      ctx.log.warn('A map tile could not be cached.', { error }),
-    ),
-  };
-  sources.set(ctx, source);
-  return source;
-}
 
 export const tiles: Module = {
   name: 'Tiles',
@@ -49,8 +27,8 @@ export const tiles: Module = {
       params: tileParams,
       produces: 'image/png',
       async handle({ ctx, params: tile, res }) {
-        const { painter, cache } = sourceOf(ctx);
-        const png = await cache.get(`${tile.theme}-${tile.z}-${tile.x}-${tile.y}.png`, () => painter.paint(tile));
+        if (!sources.has(ctx)) sources.set(ctx, createTileSource(ctx));
+        const png = await sources.get(ctx)!.get(tile);
         res.setHeader('Cache-Control', `public, max-age=${FRESH_SECONDS}`);
         // Android's map is a page with no origin.
         res.setHeader('Cross-Origin-Resource-Policy', 'cross-origin');

@@ -2,11 +2,12 @@
 import {
   formatToLabel,
   prepareZXingModule,
+  purgeZXingModule,
   readBarcodes,
   type ReadResult,
   type ZXingModuleOverrides,
 } from 'zxing-wasm/reader';
-import type { FoundCode } from './types';
+import type { FoundCode } from '@/hooks/scanner';
 
 /** `Code39Std` takes each character as printed. Guessing at "full ASCII" would read 24/CV/A1 as 24#V!1. */
 const FORMATS = ['Code128', 'Code39Std', 'QRCode', 'PDF417', 'DataMatrix'] as const;
@@ -28,7 +29,11 @@ async function pixelsOf(url: string): Promise<ImageData> {
 
 /** The code nearest the middle of the photo comes first. `wasm` says where our copy is; the library's default is a CDN. */
 export async function decodePhoto(url: string, wasm: ZXingModuleOverrides): Promise<FoundCode[]> {
-  prepareZXingModule({ overrides: wasm });
+  await prepareZXingModule({ overrides: wasm, fireImmediately: true }).catch((error: unknown) => {
+    // The library would remember a failed download for as long as the page lives.
+    purgeZXingModule();
+    throw error;
+  });
   const pixels = await pixelsOf(url);
   const offCentre = ({ position: { topLeft, bottomRight } }: ReadResult): number =>
     Math.hypot(topLeft.x + bottomRight.x - pixels.width, topLeft.y + bottomRight.y - pixels.height);
