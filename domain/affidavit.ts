@@ -91,16 +91,6 @@ export type AffidavitFacts = z.infer<typeof affidavitFacts>;
 export const draftRecord = affidavitRecord.extend({
   facts: affidavitFacts,
   factsDigest: z.string(),
-  details: z.object({
-    documents: text,
-    personServed: text,
-    capacity: text,
-    description: text,
-    mailedOn: text,
-    mailedBy: text,
-    mailedTo: text,
-    signedIn: text,
-  }),
   /** The characters that the server's PDF will print as [U+XXXX]. */
   undrawable: z.array(z.string()),
 });
@@ -133,6 +123,26 @@ export type SignInput = z.output<typeof signInput>;
 
 export function servingFact(facts: AffidavitFacts): AttemptFact | undefined {
   return facts.attempts.find(({ id }) => id === facts.service?.attemptId);
+}
+
+/** The details as the affidavit now states them, wherever each came from. */
+export function statedDetails({ documents, service, mailing, signedIn }: AffidavitFacts): AffidavitDetails {
+  return {
+    documents: documents.join('\n') || null,
+    personServed: service?.personServed ?? null,
+    capacity: service?.capacity ?? null,
+    description: service?.description ?? null,
+    mailedOn: mailing?.on ?? null,
+    mailedBy: mailing?.by ?? null,
+    mailedTo: mailing?.to ?? null,
+    signedIn,
+  };
+}
+
+/** Only these are sent, so that what the signer left alone goes on following the job. */
+export function changedDetails(facts: AffidavitFacts, details: AffidavitDetails): Partial<AffidavitDetails> {
+  const stated: Record<string, string | null> = statedDetails(facts);
+  return Object.fromEntries(Object.entries(details).filter(([name, value]) => value !== stated[name]));
 }
 
 export interface MissingFact {

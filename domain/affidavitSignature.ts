@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const SIGNATURE_LIMITS = { minStrokes: 2, maxStrokes: 200, maxPoints: 8000, maxCoordinate: 100_000 } as const;
-export const TOO_FEW_STROKES = `A signature needs at least ${SIGNATURE_LIMITS.minStrokes} strokes.`;
+const TOO_FEW_STROKES = `A signature needs at least ${SIGNATURE_LIMITS.minStrokes} strokes.`;
 const TOO_INTRICATE = 'That signature is too intricate. Clear it and sign again.';
 
 const coordinate = z.number().min(-SIGNATURE_LIMITS.maxCoordinate).max(SIGNATURE_LIMITS.maxCoordinate);
@@ -14,6 +14,12 @@ export const signatureStrokes = z
   .max(SIGNATURE_LIMITS.maxStrokes, TOO_INTRICATE)
   .refine((strokes) => strokes.flat().length <= SIGNATURE_LIMITS.maxPoints, TOO_INTRICATE);
 export type Strokes = z.infer<typeof signatureStrokes>;
+
+/** Why these strokes cannot sign, or null. */
+export function signatureProblem(strokes: Strokes): string | null {
+  if (strokes.length < SIGNATURE_LIMITS.minStrokes) return TOO_FEW_STROKES;
+  return signatureStrokes.safeParse(strokes).error?.issues[0]?.message ?? null;
+}
 
 /** The space above the signature line, in points. */
 export const SIGNATURE_BOX = { width: 230, height: 60, pen: 1.2 } as const;

@@ -13,7 +13,10 @@ import { useMe } from '@/hooks/session';
 import { signDraft } from '@/services/affidavits';
 import { api, type ApiFailure } from '@/services/api';
 import { haptics } from '@/services/haptics';
+import { printAffidavit } from '@/services/printer';
 import { queryClient } from '@/services/queryCache';
+
+export const printsOnDevice = printAffidavit !== null;
 
 const KEYS = {
   draft: (jobId: string) => ['affidavits', 'draft', jobId],

@@ -4,6 +4,7 @@ import { LIMITS } from '@/domain/limits';
 import type { Invite, Me } from '@/domain/people';
 import type { InviteInput, Member, MemberEdit, OrganizationInput, ProfileEdit } from '@/domain/team';
 import { api, type ApiFailure } from '@/services/api';
+import { showBanner } from '@/services/banner';
 import { callForMe, refreshMe } from '@/services/profile';
 import { queryClient } from '@/services/queryCache';
 
@@ -71,7 +72,10 @@ function useTeamChange<Input>(send: (input: Input) => Promise<unknown>): Change<
 }
 
 export function useSendInvite(): Change<InviteInput> {
-  return useTeamChange((input) => api.post('/invites', input));
+  return useTeamChange(async (input) => {
+    await api.post('/invites', input);
+    showBanner({ tone: 'success', title: 'Invite sent', detail: input.email });
+  });
 }
 
 export function useRevokeInvite(): Change<string> {

@@ -34,7 +34,7 @@ async function postForm<Reply>(path: string, boundary: string, body: Bytes, toke
 /** Signs exactly the facts of this draft. If the reply is lost, the same call again gives the same affidavit. */
 export async function signDraft(draft: AffidavitDraft, strokes: Strokes): Promise<SignedAffidavit> {
   const { id, facts, factsDigest, signerId } = draft;
-  const pdf = await printAffidavit(facts, strokes).catch((cause: unknown) => {
+  const pdf = await printAffidavit?.(facts, strokes).catch((cause: unknown) => {
     throw new Error('This device could not make the PDF. Check that it has free space, and try again.', { cause });
   });
   const fields = {

@@ -49,7 +49,6 @@ async function saveDraft(
     ...(await listAffidavits(tx.db, jobId)).at(-1)!,
     facts,
     factsDigest: digestOf(facts),
-    details: JSON.parse(draft.details) as AffidavitDetails,
   };
 }
 

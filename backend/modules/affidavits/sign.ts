@@ -12,7 +12,7 @@ import { AppError } from '@/backend/core/errors';
 import type { Db, JobRow } from '@/backend/core/schema';
 import type { AffidavitFacts, SignedAffidavit, SignInput } from '@/domain/affidavit';
 import { affidavitDocument } from '@/domain/affidavitDocument';
-import { SIGNATURE_LIMITS, TOO_FEW_STROKES, type Strokes } from '@/domain/affidavitSignature';
+import { signatureProblem, type Strokes } from '@/domain/affidavitSignature';
 import { canonicalJson } from '@/domain/canonical';
 import { refusalOf } from '@/domain/jobRules';
 
@@ -64,9 +64,8 @@ export async function signAffidavit(
   sent: SpooledFile | null,
 ): Promise<SignedAffidavit> {
   const { factsDigest, signatureStrokes } = input;
-  if (signatureStrokes.length < SIGNATURE_LIMITS.minStrokes) {
-    throw new AppError('ruleViolated', TOO_FEW_STROKES, { fields: { signatureStrokes: TOO_FEW_STROKES } });
-  }
+  const problem = signatureProblem(signatureStrokes);
+  if (problem) throw new AppError('ruleViolated', problem, { fields: { signatureStrokes: problem } });
   const check = async (tx: Tx): Promise<{ job: JobRow; facts: AffidavitFacts | null }> => ({
     job: await lockVisibleJob(tx, actor, jobId),
     facts: await factsToSign(tx, actor, id, input),

@@ -1,0 +1,1 @@
+export { AffidavitScreen as default } from '@/components/affidavit/AffidavitScreen';
