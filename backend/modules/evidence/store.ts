@@ -70,6 +70,7 @@ export async function storeFile<Result>(
   const key = await takeKey(ctx, folder);
   const stored = { key, sha256: file.sha256, sizeBytes: file.sizeBytes };
   let claimed = false;
+  let swept = false;
 
   async function claim(tx: Tx): Promise<void> {
     const next = newNote(tx, folder);
@@ -82,6 +83,7 @@ export async function storeFile<Result>(
     if (!numUpdatedRows) {
       // Swept by an instance whose clock runs ahead, and so were the spare ones.
       spareNotes.delete(ctx);
+      swept = true;
       throw new AppError('busy');
     }
     await registerFile(tx, stored);
@@ -96,7 +98,8 @@ export async function storeFile<Result>(
     return await ctx.write((tx) => record(tx, { key, claim: () => claim(tx) }));
   } finally {
     // A commit can succeed and still report a failure, so the note decides. What fails here is left to the sweep.
-    if (!claimed) await Promise.allSettled([removeSpooled(file), removeLoose(ctx, { key })]);
+    if (!claimed)
+      await Promise.allSettled([removeSpooled(file), swept ? ctx.storage.remove(key) : removeLoose(ctx, { key })]);
   }
 }
 

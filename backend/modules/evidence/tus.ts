@@ -59,12 +59,19 @@ export async function serveTus({ ctx, actor, req, res }: Call<'member', unknown,
   // The library refuses the list that two proxies make of this header, and has no use for it here.
   req.rawHeaders = req.rawHeaders.filter((_, at) => req.rawHeaders[at & ~1]!.toLowerCase() !== 'x-forwarded-proto');
   delete req.headers['x-forwarded-proto'];
-  await new Server({
+  const server = new Server({
     path: '/uploads',
     datastore: new OwnUploads(ctx, actor),
     namingFunction: () => crypto.randomUUID(),
     relativeLocation: true,
     allowedOrigins: () => false,
     onResponseError: rethrow,
-  }).handle(req, res);
+  });
+  try {
+    await server.handle(req, res);
+  } catch (error) {
+    // A half-read body is left paused, and a client reads no reply until it has sent the rest.
+    req.removeAllListeners('data').resume();
+    throw error;
+  }
 }
