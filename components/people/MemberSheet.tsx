@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { EndSessionsRow } from '@/components/auth/EndSessionsRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -73,6 +74,7 @@ export function MemberSheet({ member, members, onClosed }: Props): ReactElement 
           {strands && <Notice tone="warning" message="Their sub-servers will each need another server." />}
           {member.id !== me.id && (
             <Card padded={false}>
+              {setsRoles && member.active && <EndSessionsRow member={member} />}
               {member.active ? (
                 <Row
                   label={verb}

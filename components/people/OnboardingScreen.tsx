@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { AccountRows } from '@/components/auth/AccountRows';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
@@ -44,6 +46,9 @@ export function OnboardingScreen(): ReactElement {
           )}
         </>
       )}
+      <Card padded={false}>
+        <AccountRows />
+      </Card>
     </Screen>
   );
 }

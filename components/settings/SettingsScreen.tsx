@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AccountRows } from '@/components/auth/AccountRows';
+import { SecurityRows } from '@/components/auth/SecurityRows';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -79,6 +81,16 @@ export function SettingsScreen(): ReactElement {
             icon="location-outline"
             onPress={() => router.push('/settings/locations')}
           />
+        </Card>
+      </Section>
+      <Section title="Security">
+        <Card padded={false}>
+          <SecurityRows />
+        </Card>
+      </Section>
+      <Section title="Account">
+        <Card padded={false}>
+          <AccountRows />
         </Card>
       </Section>
     </Screen>
