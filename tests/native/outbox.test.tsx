@@ -23,3 +23,13 @@ test('an attempt saved offline shows in the Outbox after a kill, and is sent on 
   const { attempts } = await world.firm.dispatcher.get(`/jobs/${job.id}`);
   expect(attempts).toMatchObject([{ id: input.id, byUserId: world.firm.server.id, flags: [] }]);
 });
+
+test('the whole app opens on the Outbox, also after a relaunch', async () => {
+  await phone.signIn(world.server, world.firm.server);
+  for (const _launch of [1, 2]) {
+    const app = phone.renderApp('/outbox');
+    await screen.findByText('Nothing to send');
+    expect(app.pathname()).toBe('/outbox');
+    await phone.relaunch();
+  }
+});

@@ -15,13 +15,14 @@ const core = phone.load('expo-modules-core');
 const EXPO_MODULES = {
   ExpoCrypto: system.cryptoModule,
   ExpoDevice: system.deviceModule,
+  ExpoGo: () => null,
   ExpoSecureStore: secureStoreModule,
   ExponentFileSystem: legacyFileSystemModule,
   FileSystem: fileSystemModule,
 };
 for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
   const automatic = core[lookUp];
-  core[lookUp] = (name) => EXPO_MODULES[name]?.(currentRun()) ?? automatic(name);
+  core[lookUp] = (name) => (name in EXPO_MODULES ? EXPO_MODULES[name](currentRun()) : automatic(name));
 }
 Object.defineProperties(NativeModules, {
   RNCAsyncStorage: { get: () => asyncStorageModule(currentRun()) },
@@ -29,10 +30,12 @@ Object.defineProperties(NativeModules, {
 });
 AppState.addEventListener = system.addAppStateListener;
 
+jest.dontMock('expo-file-system/legacy');
 jest.doMock('./phone', () => phoneModule);
 jest.doMock('expo-modules-core', () => core);
 jest.doMock('expo-background-task', system.backgroundTaskPackage);
 jest.doMock('expo-location', system.locationPackage);
+jest.doMock('expo-notifications', system.refusedNotificationsPackage);
 jest.doMock('expo-sharing', system.sharingPackage);
 jest.doMock('expo-task-manager', system.taskManagerPackage);
 

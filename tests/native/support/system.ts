@@ -72,6 +72,15 @@ export const backgroundTaskPackage = () => ({
   unregisterTaskAsync: async (name) => void backgroundTasks.registered.delete(name),
 });
 
+export const refusedNotificationsPackage = () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: async () => ({ status: 'denied', granted: false, canAskAgain: false }),
+  dismissAllNotificationsAsync: async () => {},
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+});
+
 export const deviceModule = () =>
   Platform.OS === 'ios' ? { modelName: 'iPhone 15', osName: 'iOS' } : { modelName: 'Pixel 8', osName: 'Android' };
 
