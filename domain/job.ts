@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { barcode } from './capture';
 import { attemptRecord, evidenceRecord, scanRecord } from './captureRecords';
 import {
   day,
@@ -27,7 +28,13 @@ const jobFields = z.object({
   instructions: paragraph('Instructions'),
   dueDate: day('Due date'),
   priority: z.enum(PRIORITIES, 'Priority is normal or rush.'),
-  expectedBarcode: orNull(paragraph('Expected barcode', LIMITS.barcodeChars)),
+  /** Kept as it is, line ends and separators too, since a scan must match it exactly. */
+  expectedBarcode: orNull(
+    barcode.refine(
+      (code) => !/[\0\ud800-\udfff]/u.test(code),
+      'Expected barcode has a character that cannot be stored.',
+    ),
+  ),
   /** Titles of the papers, one to a line. */
   documents: orNull(paragraph('Documents', 4000)),
   /** A day, or a moment. */

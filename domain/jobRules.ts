@@ -55,8 +55,10 @@ export function isOverdue(job: { status: Status; dueDate: string }, today: strin
 
 const counted = <A extends AttemptFacts>(attempts: A[]): A[] => attempts.filter((attempt) => attempt.counts);
 
+export const isServe = ({ counts, outcome }: AttemptFacts): boolean => counts && SERVED_OUTCOMES.includes(outcome);
+
 export function servingAttempt<A extends AttemptFacts>(attempts: A[]): A | undefined {
-  return counted(attempts).find((attempt) => SERVED_OUTCOMES.includes(attempt.outcome));
+  return attempts.find(isServe);
 }
 
 export function hasAttempted(job: Pick<JobFacts, 'attempts'>, userId: string | null): boolean {

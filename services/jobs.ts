@@ -1,5 +1,5 @@
 /** Jobs in the query cache. */
-import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, InfiniteQueryObserverOptions } from '@tanstack/react-query';
 import type { Page } from '@/domain/fields';
 import type { Job, JobDetail, JobFilters } from '@/domain/job';
 import { LIMITS } from '@/domain/limits';
@@ -14,18 +14,17 @@ export const jobKeys = {
   detail: (id: string): string[] => ['jobs', 'detail', id],
 };
 
-export type JobPages = InfiniteData<Page<Job>>;
-type ListQuery = ReturnType<typeof infiniteQueryOptions<Page<Job>, Error, JobPages, unknown[], string>>;
+type JobPages = InfiniteData<Page<Job>>;
+type ListQuery = InfiniteQueryObserverOptions<Page<Job>, Error, JobPages, unknown[], string>;
 
 /** The first page is short, to show soon. The rest are long, because a refetch reads every page that was loaded. */
-export const listQuery = (filters: JobFilters): ListQuery =>
-  infiniteQueryOptions({
-    queryKey: jobKeys.list(filters),
-    queryFn: ({ pageParam: cursor }) =>
-      api.get<Page<Job>>('/jobs', { ...filters, cursor, limit: cursor ? LIMITS.maxPageSize : LIMITS.pageSize }),
-    initialPageParam: '',
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-  });
+export const listQuery = (filters: JobFilters): ListQuery => ({
+  queryKey: jobKeys.list(filters),
+  queryFn: ({ pageParam: cursor }) =>
+    api.get<Page<Job>>('/jobs', { ...filters, cursor, limit: cursor ? LIMITS.maxPageSize : LIMITS.pageSize }),
+  initialPageParam: '',
+  getNextPageParam: ({ nextCursor }) => nextCursor,
+});
 
 /** A job that moved while the pages were being read may be on two of them. */
 export function jobsIn(list: JobPages | undefined): Job[] {
@@ -34,8 +33,10 @@ export function jobsIn(list: JobPages | undefined): Job[] {
 
 const fetchJob = (id: string): Promise<JobDetail> => api.get(`/jobs/${encodeURIComponent(id)}`);
 
-export const detailQuery = (id: string): ReturnType<typeof queryOptions<JobDetail, Error, JobDetail, string[]>> =>
-  queryOptions({ queryKey: jobKeys.detail(id), queryFn: () => fetchJob(id) });
+export const detailQuery = (id: string): { queryKey: string[]; queryFn: () => Promise<JobDetail> } => ({
+  queryKey: jobKeys.detail(id),
+  queryFn: () => fetchJob(id),
+});
 
 export const heldJob = (id: string): JobDetail | undefined => queryClient.getQueryData(jobKeys.detail(id));
 

@@ -15,7 +15,7 @@ async function fetchDetails(person: Person, jobs: Job[]): Promise<void> {
   });
   for (let from = 0; from < wanted.length; from += AT_ONCE) {
     const batch = wanted.slice(from, from + AT_ONCE);
-    await Promise.all(batch.map(({ id }) => queryClient.fetchQuery({ ...detailQuery(id), staleTime: 0 })));
+    await Promise.all(batch.map(({ id }) => queryClient.query({ ...detailQuery(id), staleTime: 0 })));
   }
 }
 
@@ -42,7 +42,7 @@ export function startOfflineSync(person: Person, syncKey: string[]): () => void 
     // Open jobs come first, so the list holds them all once it ends in a closed one.
     if (inTheField && hasNextPage && isOpen(jobs.at(-1)!.status)) return void list.fetchNextPage();
     if (inTheField) forgetAllBut(jobs);
-    await queryClient.prefetchQuery({
+    await queryClient.query({
       queryKey: syncKey,
       queryFn: () => fetchDetails(person, jobs).then(() => dataUpdatedAt),
       staleTime: 0,
@@ -50,7 +50,8 @@ export function startOfflineSync(person: Person, syncKey: string[]): () => void 
     });
   }
 
-  const queueRound = (): void => void (rounds = rounds.then(round));
+  // A round that fails is made again with the next answer to the list.
+  const queueRound = (): void => void (rounds = rounds.then(round).catch(() => undefined));
   queueRound();
   return list.subscribe(queueRound);
 }

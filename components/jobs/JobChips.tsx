@@ -6,8 +6,13 @@ import { isOverdue } from '@/domain/jobRules';
 import { useUnsentOfJob } from '@/hooks/attempts';
 import { StatusChip } from './StatusChip';
 
+interface Props {
+  job: Pick<Job, 'id' | 'status' | 'priority' | 'dueDate'>;
+  today: string;
+}
+
 /** For a wrapping row. */
-export function JobChips({ job, today }: { job: Job; today: string }): ReactElement {
+export function JobChips({ job, today }: Props): ReactElement {
   const { count, failed } = useUnsentOfJob(job.id);
   return (
     <>

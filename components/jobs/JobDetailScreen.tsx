@@ -5,6 +5,7 @@ import { AttemptSection } from '@/components/attempts/AttemptSection';
 import { EvidenceDropZone } from '@/components/evidence/EvidenceDropZone';
 import { EvidenceSection } from '@/components/evidence/EvidenceSection';
 import { ProofSection } from '@/components/proof/ProofSection';
+import { ScanSection } from '@/components/scanner/ScanSection';
 import { Header } from '@/components/ui/Header';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -72,6 +73,7 @@ export function JobPage({ job }: { job: JobDetail }): ReactElement {
           </ActionRows>
         </AttemptSection>
         <EvidenceSection job={job} />
+        <ScanSection job={job} />
         <AffidavitSection job={job} />
         <CaseSection job={job} />
         {rest.length > 0 && (

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { geocode } from '../geocoding/geocode';
 import { lockForAction } from './guard';
-import { lockJob, recordEvents } from './history';
+import { lockJob, readHistory, recordEvents } from './history';
 import { sortKeyOf } from './ordering';
 import { indexTerms } from './search';
 import type { Member, Tx } from '@/backend/core/context';
@@ -35,13 +35,16 @@ async function change(tx: Tx, job: JobRow, actor: Member, fields: Editable): Pro
   return Object.keys(changes).length === 0 ? job : recordEvents(tx, job, actor.id, [{ type: 'edited', changes }]);
 }
 
-export async function createJob(tx: Tx, actor: Member, { id: givenId, ...input }: JobInput): Promise<JobRow> {
-  const existing = givenId && (await lockJob(tx, actor.orgId, givenId));
-  if (existing) {
-    if (Object.keys(differences(existing, input)).length > 0) throw new AppError('idReused');
-    return existing;
-  }
+/** A repeat is held against what the job was created with, since it may have been edited meanwhile. */
+async function createdEarlier(tx: Tx, { orgId, id }: JobRow, input: Editable): Promise<JobRow> {
+  const job = await lockJob(tx, orgId, id);
+  const first = job && (await readHistory(tx.db, id))[0]?.event;
+  if (job && first?.type === 'created' && Object.keys(differences({ ...job, ...first.fields }, input)).length === 0)
+    return job;
+  throw new AppError('idReused');
+}
 
+export async function createJob(tx: Tx, actor: Member, { id: givenId, ...input }: JobInput): Promise<JobRow> {
   const fields = { ...input, receivedAt: input.receivedAt ?? tx.now, ...pinFor(input.address) };
   const unsorted = { ...fields, id: givenId ?? randomUUID(), status: 'Unassigned' as const, createdAt: tx.now };
   const job: JobRow = {
@@ -57,7 +60,13 @@ export async function createJob(tx: Tx, actor: Member, { id: givenId, ...input }
     historySeq: 0,
     historyHead: CHAIN_START,
   };
-  await tx.db.insertInto('jobs').values(job).execute();
+  const inserted = await tx.db
+    .insertInto('jobs')
+    .values(job)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!inserted) return createdEarlier(tx, job, input);
   await indexTerms(tx.db, job);
   return recordEvents(tx, job, actor.id, [{ type: 'created', orgId: actor.orgId, fields }]);
 }

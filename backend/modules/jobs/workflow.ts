@@ -8,7 +8,7 @@ import type { JobRow } from '@/backend/core/schema';
 import type { Attempt } from '@/domain/captureRecords';
 import type { HistoryEvent } from '@/domain/history';
 import type { JobDetail, StatusInput } from '@/domain/job';
-import { awaitingHandBack, canAssignTo, holdersOf, pathAfterAttempts, servingAttempt } from '@/domain/jobRules';
+import { awaitingHandBack, canAssignTo, holdersOf, isServe, pathAfterAttempts } from '@/domain/jobRules';
 import type { Status, StatusAction } from '@/domain/vocabulary';
 
 /** The entries that give a job to someone, or to nobody. The new holder's late attempts count from then on. */
@@ -70,7 +70,7 @@ export async function assignJob(
 
 function eventsOf(job: JobRow, detail: JobDetail, action: StatusAction, reason: string | null): HistoryEvent[] {
   const moveTo = (...path: Status[]): HistoryEvent[] => statusEvents(job.status, path, action, reason);
-  const serve = servingAttempt(detail.attempts);
+  const serves = detail.attempts.filter(isServe).map(({ id }) => id);
   switch (action) {
     case 'accept':
       return moveTo('Accepted');
@@ -81,11 +81,11 @@ function eventsOf(job: JobRow, detail: JobDetail, action: StatusAction, reason: 
     case 'cancel':
       return moveTo('Cancelled');
     case 'reopen':
-      return moveTo(serve ? 'Served' : 'NonServed');
+      return moveTo(serves.length > 0 ? 'Served' : 'NonServed');
     case 'decline':
     case 'returnForService': {
       // Nobody is left to swear to the old serve, so it must not make the job Served again.
-      const unsworn: HistoryEvent[] = serve ? [{ type: 'recounted', ids: [serve.id], counts: false }] : [];
+      const unsworn: HistoryEvent[] = serves.length > 0 ? [{ type: 'recounted', ids: serves, counts: false }] : [];
       return [...unsworn, ...handOver(job, null, [], action, reason)];
     }
   }
