@@ -36,5 +36,5 @@ export const tiles: Module = {
       },
     }),
   ],
-  stop: async (ctx) => sources.get(ctx)?.painter.stop(),
+  stop: async (ctx) => sources.get(ctx)?.stop(),
 };

@@ -21,6 +21,7 @@ export function createTileSource({ cacheDir, log }: Context): TileSource {
   const cache = new TileCache(path.join(cacheDir, 'tiles'), CACHE_BYTES);
   const workshop = createWorkshop({ atOnce: 1, mostWaiting: MOST_WAITING, cacheBytes: 0 });
   let stopped = false;
+  let making: Promise<Buffer> | undefined;
 
   async function make(name: string, tile: ThemedTile): Promise<Buffer> {
     // Tiles may still be in line for callers who have hung up.
@@ -33,11 +34,12 @@ export function createTileSource({ cacheDir, log }: Context): TileSource {
   return {
     async get(tile) {
       const name = `${tile.theme}-${tile.z}-${tile.x}-${tile.y}.png`;
-      return (await cache.read(name)) ?? workshop.get(name, () => make(name, tile));
+      return (await cache.read(name)) ?? workshop.get(name, () => (making = make(name, tile)));
     },
-    stop() {
+    async stop() {
       stopped = true;
-      return painter.unload();
+      await Promise.allSettled([making]);
+      await painter.unload();
     },
   };
 }
