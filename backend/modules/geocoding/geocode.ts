@@ -73,9 +73,11 @@ function byZipAlone(before: Word[], zip: string): Geocoded | undefined {
   const area = findZip(zip);
   if (!area) return undefined;
   const namesAState = before.at(-1)?.afterBreak && statesAtEnd(before).length > 0;
+  const mistypedState = before.at(-1)?.text.length === 2 && statesAtEnd(before).length === 0;
   const vouched =
     before.length === 0 ||
     townsAtEnd(before, area.state).some((town) => fits(area, town)) ||
+    (mistypedState && townsAtEnd(before.slice(0, -1), area.state).some(({ key }) => key === area.town)) ||
     (isUsStreet(before) && !namesAState);
   return vouched ? pinAt(area, 'zip') : undefined;
 }
