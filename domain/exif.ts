@@ -1,3 +1,5 @@
+import { formatDay } from './time';
+
 /** What an imported photo says of itself. It is kept apart from what the app observed. */
 export interface ExifClaims {
   /** "2022-08-14T14:12:31+03:00", or without the offset where the camera wrote none. */
@@ -14,6 +16,13 @@ function timeOf(time: unknown, offset: unknown): string | null {
   const local = `${parts[1]}-${parts[2]}-${parts[3]}T${parts[4]}`;
   if (Number.isNaN(Date.parse(`${local}Z`))) return null;
   return local + (/^[+-]\d\d:\d\d$/.test(String(offset)) ? offset : '');
+}
+
+/** "Aug 14, 2022, 14:12:31 UTC+03:00". It is never moved to another zone. Any other text is shown as it came. */
+export function formatExifTime(exifAt: string): string {
+  const [, day = '', time, offset] = /^(\d{4}-\d\d-\d\d)T([\d:]{8})([+-]\d\d:\d\d)?$/.exec(exifAt) ?? [];
+  if (Number.isNaN(Date.parse(day))) return exifAt;
+  return `${formatDay(day)}, ${time} ${offset ? `UTC${offset}` : '(zone unknown)'}`;
 }
 
 /** A file holds degrees, minutes and seconds. iOS gives unsigned decimal degrees, and Android signed ones. */

@@ -1,7 +1,7 @@
 import { useCameraPermissions, type CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { AppState, Linking } from 'react-native';
-import { imaging } from '@/services/imaging';
+import { redraw } from '@/services/imaging.native';
 import { cameraPhoto } from '@/services/photos';
 import type { CameraControl, CameraStatus } from './camera.types';
 
@@ -30,11 +30,11 @@ export function useCamera(): CameraControl<CameraView> {
       setLens('starting');
       if (denied) void (permission.canAskAgain ? request() : Linking.openSettings());
     },
-    async take() {
-      const { uri } = await view.current!.takePictureAsync({ quality: 0.95, exif: false });
-      const jpeg = await imaging.toJpeg(uri);
-      imaging.dispose(uri);
-      return cameraPhoto(jpeg);
-    },
+    take: () =>
+      cameraPhoto(async () => {
+        // Kept in memory, so that the full-size picture is never written out and read back.
+        const shot = await view.current!.takePictureAsync({ pictureRef: true, quality: 0.95 });
+        return redraw(shot, 'image/jpeg').finally(() => shot.release());
+      }),
   };
 }

@@ -51,9 +51,9 @@ export function useCamera(): CameraControl<HTMLVideoElement> {
       setStatus('starting');
       setTries(tries + 1);
     },
-    async take() {
+    take() {
       const video = view.current!;
-      return cameraPhoto(await drawJpeg(video, { width: video.videoWidth, height: video.videoHeight }));
+      return cameraPhoto(() => drawJpeg(video, { width: video.videoWidth, height: video.videoHeight }));
     },
   };
 }

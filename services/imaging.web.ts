@@ -1,11 +1,11 @@
 import { palettes } from '@/constants/theme';
 import { fitWithin, JPEG_QUALITY, type Size } from '@/domain/imageHeader';
-import type { Imaging } from './imaging.types';
+import type { Imaging, Picture } from './imaging.types';
 
 const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
 
 /** Draws onto white, since JPEG has no transparency. */
-export async function drawJpeg(source: CanvasImageSource, size: Size): ReturnType<Imaging['toJpeg']> {
+export async function drawJpeg(source: CanvasImageSource, size: Size): Promise<Picture> {
   const { width, height } = fitWithin(size);
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d', { alpha: false })!;
@@ -14,7 +14,7 @@ export async function drawJpeg(source: CanvasImageSource, size: Size): ReturnTyp
   context.imageSmoothingQuality = size.width > width * 2 ? 'medium' : 'low';
   context.drawImage(source, 0, 0, width, height);
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-  return { uri: URL.createObjectURL(blob), sizeBytes: blob.size };
+  return { uri: URL.createObjectURL(blob), sizeBytes: blob.size, mimeType: 'image/jpeg' };
 }
 
 export const imaging: Imaging = {
@@ -28,7 +28,7 @@ export const imaging: Imaging = {
     return parse(await (await blobAt(uri)).arrayBuffer(), { reviveValues: false, translateValues: false });
   },
 
-  async toJpeg(uri) {
+  async redraw(uri) {
     const bitmap = await createImageBitmap(await blobAt(uri), { imageOrientation: 'from-image' });
     try {
       return await drawJpeg(bitmap, bitmap);

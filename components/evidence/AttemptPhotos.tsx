@@ -6,7 +6,7 @@ import { space } from '@/constants/theme';
 import type { JobDetail } from '@/domain/job';
 import type { Capture } from '@/hooks/capture';
 import { useAttemptPhotos } from '@/hooks/evidence';
-import { useEvidenceTray } from '@/hooks/evidenceTray';
+import { outsideTray, useEvidenceTray } from '@/hooks/evidenceTray';
 import { EvidenceCamera } from './EvidenceCamera';
 import { EvidenceGrid } from './EvidenceGrid';
 import { TrayItems } from './TrayItems';
@@ -21,7 +21,7 @@ interface Props {
 export function AttemptPhotos({ job, attemptId, capture }: Props): ReactElement {
   const tray = useEvidenceTray(job.id, capture, attemptId);
   const photos = useAttemptPhotos(job, attemptId);
-  const earlier = photos.filter(({ id, entry }) => !(id in tray.held) && entry?.sealed !== false);
+  const earlier = outsideTray(tray, photos);
   const [shooting, setShooting] = useState(false);
   return (
     <View style={styles.photos}>

@@ -22,7 +22,7 @@ function Tile({ jobId, item }: { jobId: string; item: EvidenceItem }): ReactElem
     <>
       <Touchable
         label={`Open ${deleted ? 'deleted item ' : ''}${title}`}
-        onPress={() => router.push(`/jobs/${jobId}/evidence-view?item=${item.id}`)}
+        onPress={() => router.push(`/jobs/${jobId}/evidence/${item.id}`)}
         style={styles.face}
       >
         <Thumbnail item={item} />

@@ -15,8 +15,15 @@ import type { OpenTray } from '@/hooks/evidenceTray';
 import { useTheme } from '@/hooks/theme';
 import { Thumbnail } from './Thumbnail';
 
+interface Props {
+  tray: OpenTray;
+  items: EvidenceItem[];
+  /** For Enter in a caption. */
+  onSubmit?: () => void;
+}
+
 /** What was added on this screen, each with its caption field, and what was refused, with the reason. */
-export function TrayItems({ tray, items }: { tray: OpenTray; items: EvidenceItem[] }): ReactElement {
+export function TrayItems({ tray, items, onSubmit }: Props): ReactElement {
   const { colors } = useTheme();
   const [removing, setRemoving] = useState<string>();
   return (
@@ -61,6 +68,8 @@ export function TrayItems({ tray, items }: { tray: OpenTray; items: EvidenceItem
                 placeholder="What does it show? (optional)"
                 value={tray.held[item.id]}
                 maxLength={CAPTION_CHARS}
+                returnKeyType={onSubmit ? 'send' : 'done'}
+                onSubmitEditing={onSubmit}
                 onChangeText={(caption) => tray.setCaption(item.id, caption)}
               />
             </Card>

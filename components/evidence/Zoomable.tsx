@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/theme';
@@ -27,6 +28,7 @@ function gripOf({ nativeEvent }: GestureResponderEvent): Grip {
 /** Fills its parent. Pinch, double tap or the two buttons zoom, and a drag pans. */
 export function Zoomable({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   const [zoom, setZoom] = useState(FITTED);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const gesture = useRef<{ grip?: Grip; middle: Offset; tappedAt: number }>({ middle: MIDDLE, tappedAt: 0 });
@@ -65,9 +67,25 @@ export function Zoomable({ children }: { children: ReactNode }): ReactElement {
         onResponderGrant={grab}
         onResponderMove={drag}
       />
-      <View style={styles.buttons}>
-        <IconButton icon="remove" label="Zoom out" variant="glass" round style={styles.button} disabled={scale === 1} onPress={() => move(0.5, MIDDLE)} />
-        <IconButton icon="add" label="Zoom in" variant="glass" round style={styles.button} disabled={scale === MAX_SCALE} onPress={() => move(2, MIDDLE)} />
+      <View style={[styles.buttons, { marginBottom: bottom }]}>
+        <IconButton
+          icon="remove"
+          label="Zoom out"
+          variant="glass"
+          round
+          style={styles.button}
+          disabled={scale === 1}
+          onPress={() => move(0.5, MIDDLE)}
+        />
+        <IconButton
+          icon="add"
+          label="Zoom in"
+          variant="glass"
+          round
+          style={styles.button}
+          disabled={scale === MAX_SCALE}
+          onPress={() => move(2, MIDDLE)}
+        />
       </View>
     </View>
   );

@@ -4,7 +4,7 @@
  */
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { EvidenceSource } from '@/domain/vocabulary';
-import type { NewCapture } from '@/services/capture';
+import { newCaptureId, type NewCapture } from '@/services/capture';
 import { imaging } from '@/services/imaging';
 import type { Moment } from '@/services/location/locator';
 import { prepareFile, type ReadyFile } from '@/services/photos';
@@ -17,6 +17,8 @@ export const HELD_IDLE_MS = 10 * 60_000;
 export interface TrayState {
   /** The caption of each held item, by id, oldest first. */
   held: Record<string, string>;
+  /** The ids of items on their way in, which the outbox may already show. */
+  storing: string[];
   /** How many chosen files are still being prepared. */
   preparing: number;
   problems: { name: string; message: string }[];
@@ -24,7 +26,7 @@ export interface TrayState {
 
 export interface Capturer {
   mark(): Moment;
-  save(capture: NewCapture): Promise<{ id: string }>;
+  save(capture: NewCapture): Promise<unknown>;
   release(id: string): Promise<void>;
 }
 
@@ -32,6 +34,8 @@ export interface Tray {
   store: StoreApi<TrayState>;
   /** Holds items until the function that it returns is called, which sends them. */
   open(): () => void;
+  /** Seals what is held, with its captions, so that the queue sends it. */
+  send(): Promise<void>;
   /** Resolves once the photo is stored. */
   addShot(photo: ReadyFile, moment?: Moment): Promise<void>;
   /** A file that is refused becomes a problem, and the others carry on. */
@@ -41,8 +45,16 @@ export interface Tray {
   remove(id: string): Promise<void>;
 }
 
+/** When each tray that holds something is due to send it. */
+const dueAt = new Map<Tray['send'], number>();
+
+/** For the background task: a phone's timers stand still in a pocket. */
+export async function sendIdleTrays(): Promise<void> {
+  for (const [send, time] of dueAt) if (time <= Date.now()) await send();
+}
+
 export function createTray(capture: Capturer, place: Place, attemptId?: string): Tray {
-  const store = createStore<TrayState>(() => ({ held: {}, preparing: 0, problems: [] }));
+  const store = createStore<TrayState>(() => ({ held: {}, storing: [], preparing: 0, problems: [] }));
   let isOpen = false;
   let idle: ReturnType<typeof setTimeout> | undefined;
   let captionsWritten: Promise<unknown> = Promise.resolve();
@@ -53,25 +65,34 @@ export function createTray(capture: Capturer, place: Place, attemptId?: string):
     }));
   }
 
-  function send(): void {
+  async function send(): Promise<void> {
     clearTimeout(idle);
+    dueAt.delete(send);
     const ids = Object.keys(store.getState().held);
     store.setState({ held: {} });
-    void captionsWritten.then(() => Promise.allSettled(ids.map(capture.release)));
+    await captionsWritten;
+    await Promise.allSettled(ids.map(capture.release));
   }
 
   function hold(id: string, caption: string): void {
     store.setState(({ held }) => ({ held: { ...held, [id]: caption } }));
     clearTimeout(idle);
     idle = setTimeout(send, HELD_IDLE_MS);
+    dueAt.set(send, Date.now() + HELD_IDLE_MS);
   }
 
   async function add({ uri, name, exif }: ReadyFile, source: EvidenceSource, moment?: Moment): Promise<void> {
     const content = { ...exif, source, fileName: name, attemptId };
-    const { id } = await capture.save({ kind: 'evidence', content, file: { uri }, moment, hold: true });
-    hold(id, '');
-    if (!isOpen) send();
-    imaging.dispose(uri);
+    const id = newCaptureId();
+    store.setState(({ storing }) => ({ storing: [...storing, id] }));
+    try {
+      await capture.save({ kind: 'evidence', id, content, file: { uri }, moment, hold: true });
+      hold(id, '');
+      if (!isOpen) void send();
+    } finally {
+      store.setState(({ storing }) => ({ storing: storing.filter((other) => other !== id) }));
+      imaging.dispose(uri);
+    }
   }
 
   async function addBatch({ files, source }: Batch): Promise<void> {
@@ -82,10 +103,10 @@ export function createTray(capture: Capturer, place: Place, attemptId?: string):
     for (const picked of files) {
       try {
         await add(await prepareFile(picked), source, moment);
-        imaging.dispose(picked.uri);
       } catch (error) {
         report(picked.name, error as Error);
       }
+      imaging.dispose(picked.uri);
       store.setState(({ preparing }) => ({ preparing: preparing - 1 }));
     }
   }

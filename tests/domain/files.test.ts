@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { evidenceCode, stampLines } from '@/domain/evidence';
-import { exifClaims, NO_EXIF } from '@/domain/exif';
+import { exifClaims, formatExifTime, NO_EXIF } from '@/domain/exif';
 import { fileRefusal, nameForType, sniffFile } from '@/domain/fileType';
 import { fitWithin, ImageSizeReader } from '@/domain/imageHeader';
 import { FILE_TYPES, LIMITS } from '@/domain/limits';
@@ -105,6 +105,11 @@ describe('what a photo says of itself', () => {
     const DateTimeOriginal = '2022:08:14 14:12:31';
     expect(exifClaims({ DateTimeOriginal }).exifAt).toBe('2022-08-14T14:12:31');
     expect(exifClaims({ DateTimeOriginal, OffsetTimeOriginal: '+03:00' }).exifAt).toBe('2022-08-14T14:12:31+03:00');
+    expect(['2022-08-14T14:12:31', '2022-08-14T14:12:31+03:00', '2022-99-14T14:12:31'].map(formatExifTime)).toEqual([
+      'Aug 14, 2022, 14:12:31 (zone unknown)',
+      'Aug 14, 2022, 14:12:31 UTC+03:00',
+      '2022-99-14T14:12:31',
+    ]);
   });
 });
 

@@ -1,0 +1,1 @@
+export { AddEvidenceScreen as default } from '@/components/evidence/AddEvidenceScreen';
