@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { conversationKeys } from '@/constants/messageKeys';
 import type { Conversation, Unread } from '@/domain/message';
 import { api } from '@/services/api';
@@ -12,4 +12,16 @@ export function useConversations(): Paged<Conversation> {
 export function useUnreadCount(): number {
   const queryFn = (): Promise<Unread> => api.get('/conversations/unread');
   return useQuery({ queryKey: conversationKeys.unread, queryFn, meta: { offline: true } }).data?.count ?? 0;
+}
+
+/** Takes a user's id, and gives the direct conversation with them. */
+export function useOpenDirect(): UseMutationResult<Conversation, Error, string> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (userId) => api.post<Conversation>('/conversations', { userId }),
+    onSuccess(conversation) {
+      client.setQueryData(conversationKeys.one(conversation.id), conversation);
+      void client.invalidateQueries({ queryKey: conversationKeys.list });
+    },
+  });
 }

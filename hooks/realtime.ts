@@ -5,6 +5,7 @@ import { followServer } from '@/services/liveData';
 import { alertUser, push } from '@/services/push';
 import { sessionStore } from '@/services/session';
 import { stayConnected } from '@/services/socket';
+import { followUnsentMessages } from '@/services/unsentMessages';
 
 /** For the shell: while a member is signed in, keeps data live and alerts them. */
 export function useRealtime(): void {
@@ -16,7 +17,7 @@ export function useRealtime(): void {
   useEffect(() => {
     if (!sessionId) return;
     const pages = { current: () => current(), open: (path: string) => router.navigate(path) };
-    const stops = [followServer(), alertUser(pages), stayConnected()];
+    const stops = [followServer(), followUnsentMessages(), alertUser(pages), stayConnected()];
     return () => stops.forEach((stop) => stop());
   }, [sessionId]);
 

@@ -5,15 +5,14 @@ import { addDays, dayIn, formatDay, formatTime } from '@/domain/time';
 import { STATUS_LABELS } from '@/domain/vocabulary';
 
 /** "Today", "Yesterday" or "Jan 6, 2027" */
-export function dayLabel(moment: string, zone: string): string {
-  const day = dayIn(zone, moment);
-  const today = dayIn(zone, Date.now());
+export function dayLabel(day: string, today: string): string {
   return { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' }[day] ?? formatDay(day);
 }
 
 /** The time of something that happened today, else its day. */
-export function whenLabel(moment: string, zone: string): string {
-  return dayIn(zone, moment) === dayIn(zone, Date.now()) ? formatTime(moment, zone) : dayLabel(moment, zone);
+export function whenLabel(moment: string, zone: string, today: string): string {
+  const day = dayIn(zone, moment);
+  return day === today ? formatTime(moment, zone) : dayLabel(day, today);
 }
 
 /** The page that a notification opens. */

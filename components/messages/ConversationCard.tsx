@@ -25,17 +25,18 @@ function lastWords({ lastMessage, jobId }: Conversation, myId: string): string {
 
 interface Props {
   conversation: Conversation;
+  today: string;
   selected: boolean;
 }
 
-export const ConversationCard = memo(function ConversationCard({ conversation, selected }: Props): ReactElement {
+export const ConversationCard = memo(function ConversationCard({ conversation, today, selected }: Props): ReactElement {
   const styles = useStyles();
   const me = useMe();
   const zone = useTimeZone();
   const { id, jobId, title, lastMessage, unreadCount } = conversation;
   const subject = subjectOf(conversation);
   const words = lastWords(conversation, me.id);
-  const when = lastMessage && whenLabel(lastMessage.createdAt, zone);
+  const when = lastMessage && whenLabel(lastMessage.createdAt, zone, today);
   return (
     <Card
       tone="messaging"

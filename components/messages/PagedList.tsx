@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, type ListRenderItem } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -14,17 +14,24 @@ interface Props<Item> {
   empty: ReactElement;
   /** Starts at the bottom and grows upwards, as a chat does. */
   fromBottom?: boolean;
+  /** The id of a first item that the user must see, however far they have scrolled. */
+  returnToStartFor?: string;
 }
 
 /** A list that fetches more as its end comes near, with its loading, error and empty states. */
 export function PagedList<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { list, items, renderItem, empty, fromBottom } = props;
+  const { list, items, renderItem, empty, fromBottom, returnToStartFor } = props;
+  const scroller = useRef<FlatList<Item>>(null);
+  useEffect(() => {
+    if (returnToStartFor) scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [returnToStartFor]);
   const column = useColumnStyle();
   const inverted = Boolean(fromBottom && items?.length);
   const more = (): void => void list.fetchNextPage({ cancelRefetch: false });
   const unloaded = list.error ? <ErrorState error={list.error} onRetry={list.refetch} /> : <Skeleton />;
   return (
     <FlatList
+      ref={scroller}
       inverted={inverted}
       tabIndex={0}
       data={items}

@@ -19,3 +19,15 @@ export async function say(server, person, conversation, content) {
   const frames = await exchangeFrame(server, person, 'message.send', message);
   return frames.find(({ data }) => data?.id === message.id).data;
 }
+
+/** Sends "Note 1." and so on, up to `count`. */
+export async function fillChat(server, person, { id: conversationId }, count) {
+  const line = await openSocket(server, person);
+  for (let number = 1; number <= count; number++) {
+    line.send('message.send', { id: randomUUID(), conversationId, text: `Note ${number}.` });
+    if (number % 200 && number < count) continue;
+    await line.settle();
+    line.frames.length = 0;
+  }
+  line.socket.close();
+}
