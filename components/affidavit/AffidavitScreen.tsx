@@ -32,10 +32,11 @@ function JobAffidavit({ job }: { job: JobDetail }): ReactElement {
       </Screen>
     );
   }
+  if (maySign) return <DraftPage job={job} header={header} />;
   const { label, hint } = awaitedSignature(job, me.id) ?? NOT_DUE;
   return (
-    <Screen header={header} scroll={!maySign}>
-      {maySign ? <DraftPage job={job} /> : <EmptyState icon="create" title={label} message={hint} action={toJob} />}
+    <Screen header={header}>
+      <EmptyState icon="create" title={label} message={hint} action={toJob} />
     </Screen>
   );
 }

@@ -56,12 +56,20 @@ export class Typesetter {
   row(columns: Cell[][], divider?: number): void {
     const leading = leadingOf(columns[0]![0]!.size);
     const count = Math.max(...columns.map((lines) => lines.length));
-    for (let index = 0; index < count; index++) {
+    for (let from = 0; from < count;) {
       // Neither the first line nor the last is left alone on a page.
-      this.need(leading * (index === count - 2 || (index === 0 && count > 1) ? 2 : 1));
-      for (const lines of columns) if (lines[index]) this.put(lines[index]!, this.y + leading * 0.75);
-      if (divider) this.line([divider, this.y], [divider, this.y + leading]);
-      this.y += leading;
+      const left = count - from;
+      this.need(leading * (left <= 3 ? left : 2));
+      const room = Math.floor((BOTTOM - this.y) / leading + 1e-6);
+      const taken = room >= left ? left : Math.min(room, left - 2);
+      // Column by column, which is the order in which a PDF is copied or read aloud.
+      for (const lines of columns) {
+        lines.slice(from, from + taken).forEach((line, index) => this.put(line, this.y + (index + 0.75) * leading));
+      }
+      if (divider) this.line([divider, this.y], [divider, this.y + taken * leading]);
+      this.y += taken * leading;
+      from += taken;
+      if (from < count) this.need(Infinity);
     }
   }
 
