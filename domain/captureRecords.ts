@@ -1,7 +1,7 @@
 /** Attempts, scans and evidence as the server answers with them. */
 import * as z from 'zod';
 import { FILE_TYPES } from './limits';
-import { EVIDENCE_SOURCES, FLAGS, NO_LOCATION_CAUSES, OUTCOMES } from './vocabulary';
+import { CAPTURE_KINDS, EVIDENCE_SOURCES, FLAGS, NO_LOCATION_CAUSES, OUTCOMES, PIN_PRECISIONS } from './vocabulary';
 
 const text = z.string().nullable();
 const number = z.number().nullable();
@@ -13,7 +13,7 @@ export const locationRecord = z.object({
   byUserId: z.string(),
   byName: z.string(),
   sessionId: z.string(),
-  /** The SHA-256 of the public key that came with the capture. */
+  /** The SHA-256 of the public key that signed the capture. Null unless the signature verified. */
   deviceId: text,
   deviceName: text,
   at: z.string(),
@@ -76,6 +76,24 @@ export const evidenceRecord = locationRecord.extend({
   deletedAt: text,
 });
 export type Evidence = z.infer<typeof evidenceRecord>;
+
+/** A row of `GET /me/locations`. */
+export const ownLocationRecord = locationRecord.extend({
+  kind: z.enum(CAPTURE_KINDS),
+  exifLat: number,
+  exifLng: number,
+  /** Null once the user can no longer see the job. */
+  job: z
+    .object({
+      caseNumber: z.string(),
+      recipientName: z.string(),
+      lat: number,
+      lng: number,
+      pinPrecision: z.enum(PIN_PRECISIONS).nullable(),
+    })
+    .nullable(),
+});
+export type OwnLocation = z.infer<typeof ownLocationRecord>;
 
 export interface CaptureRecords {
   attempt: Attempt;

@@ -1,3 +1,5 @@
+import type { PinPrecision } from './vocabulary';
+
 export interface Point {
   lat: number;
   lng: number;
@@ -17,6 +19,15 @@ export function distanceM(a: Point, b: Point): number {
 export function pointOf({ lat, lng }: { lat?: number | null; lng?: number | null }): Point | null {
   return lat == null || lng == null ? null : { lat, lng };
 }
+
+export interface Pinned {
+  lat: number | null;
+  lng: number | null;
+  pinPrecision: PinPrecision | null;
+}
+
+/** Null unless someone placed the pin exactly: a ZIP's centre says nothing of where a capture was made. */
+export const exactPinOf = (job: Pinned): Point | null => (job.pinPrecision === 'manual' ? pointOf(job) : null);
 
 /** "42.35843, -71.05977": five decimals are about a metre. */
 export function formatPoint({ lat, lng }: Point): string {

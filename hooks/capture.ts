@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '@/hooks/session';
 import { releaseCapture, saveCapture, type CapturedJob, type NewCapture, type SavedCapture } from '@/services/capture';
@@ -17,13 +18,14 @@ export interface Capture extends Pick<Locator, 'retry' | 'mark' | 'skip' | 'expl
   release(id: string): Promise<void>;
 }
 
-/** The only way a screen stores an attempt, scan or evidence. It starts locating on mount, or if `lazy` on a save. */
+/** The only way a screen stores an attempt, scan or evidence. It locates while shown, or if `lazy` on a save. */
 export function useCapture({ id, recipientName, caseNumber }: CapturedJob, { lazy = false } = {}): Capture {
   const [locator] = useState(newLocator);
   const state = useStore(locator.store);
   const userId = useSession().user?.id;
 
-  useEffect(() => (lazy ? undefined : locator.open()), [locator, lazy]);
+  // A screen stays mounted under one that is opened over it, and must not go on reading from there.
+  useFocusEffect(useCallback(() => (lazy ? undefined : locator.open()), [locator, lazy]));
   // Ready before the save, by which time the phone may be locked.
   useEffect(() => void (userId && !lazy && deviceKeyOf(userId)), [userId, lazy]);
 

@@ -2,8 +2,7 @@ import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { LocationRecord } from '@/domain/captureRecords';
-import { distanceM, pointOf, type Point } from '@/domain/geo';
-import type { Job } from '@/domain/job';
+import { distanceM, exactPinOf, pointOf, type Pinned } from '@/domain/geo';
 import { formatAge } from '@/domain/time';
 import { locateMe, ownPositionStore, watchPermission, type OwnPosition } from '@/services/location';
 import { formatDistance, unitFor } from '@/services/location/distance';
@@ -12,8 +11,6 @@ export { openLocationSettings } from '@/services/location';
 export { isPoor } from '@/services/location/search';
 
 const AGE_TICK_MS = 30_000;
-
-export type Pinned = Pick<Job, 'lat' | 'lng' | 'pinPrecision'>;
 
 export function useLocationPermission(): OwnPosition['permission'] {
   useEffect(watchPermission, []);
@@ -46,10 +43,7 @@ export function useDistanceTo(job: Pinned): string {
   return `${job.pinPrecision === 'manual' ? '' : '~'}${localDistance(distanceM(fix, pin))}`;
 }
 
-/** Null unless someone placed the pin exactly: a ZIP's centre says nothing of where a capture was made. */
 export function distanceFromAddress(job: Pinned, capture: Pick<LocationRecord, 'lat' | 'lng'>): string | null {
   const [door, stood] = [exactPinOf(job), pointOf(capture)];
   return door && stood && localDistance(distanceM(door, stood));
 }
-
-export const exactPinOf = (job: Pinned): Point | null => (job.pinPrecision === 'manual' ? pointOf(job) : null);

@@ -27,7 +27,7 @@ export interface SavedCapture {
   sealed: Promise<void>;
 }
 
-const heldBack = new Map<string, Promise<Position>>();
+const heldBack = new Map<string, { locator: Locator; position: Promise<Position> }>();
 
 export const newCaptureId = (): string => randomUUID();
 
@@ -40,22 +40,18 @@ export async function saveCapture(locator: Locator, job: CapturedJob, capture: N
   await outbox.add({ kind, jobId: job.id, jobLabel, input, file, dependsOn, sealed: sealedNow } as NewEntry);
   if (sealedNow) return { id, sealed: Promise.resolve() };
 
-  const written = settled.then((found) => (hold ? outbox.amend(id, found) : outbox.seal(id, found)));
   // The item is stored either way: one that could not be written to is sealed at the next launch.
-  const sealed = written.then(
-    () => undefined,
-    () => undefined,
-  );
-  if (hold)
-    heldBack.set(
-      id,
-      sealed.then(() => settled),
-    );
+  const sealed = settled.then((found) => (hold ? outbox.amend(id, found) : outbox.seal(id, found))).catch(() => {});
+  if (hold) heldBack.set(id, { locator, position: sealed.then(() => settled) });
   return { id, sealed };
 }
 
+/** An explanation for having no location can be written after the shot, as a caption can. */
 export async function releaseCapture(id: string): Promise<void> {
-  const position = heldBack.get(id);
+  const held = heldBack.get(id);
+  if (!held) return;
   heldBack.delete(id);
-  if (position) await outbox.seal(id, await position);
+  const position = await held.position;
+  const noLocationNote = position.noLocationCause && held.locator.store.getState().explanation;
+  await outbox.seal(id, { ...position, noLocationNote });
 }

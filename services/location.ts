@@ -22,8 +22,9 @@ const host: LocatorHost = {
   sensor,
   onFix: (fix) => ownPositionStore.setState({ fix }),
   onPermission: (permission) => ownPositionStore.setState({ permission }),
+  // iOS is "inactive" under its own prompts and Control Centre, with the app still on screen.
+  isInForeground: () => AppState.currentState !== 'background',
   watchForeground(listener) {
-    // iOS is "inactive" under its own prompts and Control Centre, with the app still on screen.
     const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
     return () => subscription.remove();
   },

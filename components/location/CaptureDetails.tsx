@@ -4,33 +4,40 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, space } from '@/constants/theme';
+import { radius, space, TOUCH } from '@/constants/theme';
 import { formatPosition } from '@/domain/captureFacts';
 import type { LocationRecord } from '@/domain/captureRecords';
+import { pointOf, type Pinned } from '@/domain/geo';
 import { formatMoment } from '@/domain/time';
-import { distanceFromAddress, type Pinned } from '@/hooks/location';
-import { useMe } from '@/hooks/session';
+import { distanceFromAddress } from '@/hooks/location';
 import { makeStyles } from '@/hooks/theme';
+import { useTimeZone } from '@/hooks/today';
 import { CaptureSheet } from './CaptureSheet';
 import { FlagNotes } from './FlagNotes';
+import { MapThumbnail } from './MapThumbnail';
 
 interface Props {
-  /** Left out where the viewer may no longer see the job. */
-  job?: Pinned;
+  /** Null where the viewer may no longer see the job. */
+  job: Pinned | null;
   capture: LocationRecord;
 }
 
 /** Who stood where and when, on which device, with any flags. A tap opens the map and the whole record. */
 export function CaptureDetails({ job, capture }: Props): ReactElement {
   const styles = useStyles();
-  const zone = useMe().organization?.timeZone ?? 'UTC';
+  const zone = useTimeZone();
   const [open, setOpen] = useState(false);
+  const point = pointOf(capture);
   const position = formatPosition(capture);
   const distance = job && distanceFromAddress(job, capture);
   return (
     <View style={styles.details}>
       <Touchable onPress={() => setOpen(true)} accessibilityHint="Opens the location record" style={styles.summary}>
-        <IconTile icon={position ? 'location' : 'help'} tone={position ? 'accent' : 'neutral'} size={48} />
+        {point ? (
+          <MapThumbnail at={point} accuracyM={capture.accuracyM ?? 0} />
+        ) : (
+          <IconTile icon="time-outline" tone="neutral" size={TOUCH} />
+        )}
         <View style={styles.words}>
           <Text variant="meta" weight="medium" color="title">
             {[capture.byName, capture.deviceName].filter(Boolean).join(' · ')}

@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MapView, type MapPin } from '@/components/map/MapView';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Sheet } from '@/components/ui/Sheet';
+import { space } from '@/constants/theme';
 import { captureFacts } from '@/domain/captureFacts';
 import type { LocationRecord } from '@/domain/captureRecords';
 import { formatAccuracy } from '@/domain/flags';
+import { exactPinOf, formatPoint, pointOf, type Pinned } from '@/domain/geo';
 import { formatMoment } from '@/domain/time';
-import { distanceFromAddress, isPoor, type Pinned } from '@/hooks/location';
+import { distanceFromAddress, isPoor } from '@/hooks/location';
+import { CLOSE_UP_M, CloseUp } from './CloseUp';
 import { FlagNotes } from './FlagNotes';
 import { StatTiles, type Stat } from './StatTiles';
 
 interface Shown {
-  job?: Pinned;
+  job: Pinned | null;
   capture: LocationRecord;
   zone: string;
 }
@@ -35,10 +40,26 @@ function statsOf({ job, capture }: Shown): Stat[] {
   ];
 }
 
+function Maps({ job, capture }: Shown): ReactElement | null {
+  const { accuracyM, byName } = capture;
+  const at = pointOf(capture);
+  if (!at) return null;
+  const door = job && exactPinOf(job);
+  const pins: MapPin[] = [{ ...at, id: 'capture', label: byName, icon: 'person' }];
+  if (door) pins.unshift({ ...door, id: 'door', label: 'The address', tone: 'success' });
+  return (
+    <View style={styles.maps}>
+      <MapView still label={`Map of ${formatPoint(at)}`} pins={pins} circle={{ ...at, accuracyM }} style={styles.map} />
+      {accuracyM !== null && accuracyM <= CLOSE_UP_M && <CloseUp at={at} accuracyM={accuracyM} door={door} />}
+    </View>
+  );
+}
+
 function WholeRecord(shown: Shown): ReactElement {
   const { capture, zone } = shown;
   return (
     <>
+      <Maps {...shown} />
       <StatTiles stats={statsOf(shown)} />
       <FlagNotes capture={capture} />
       <Card>
@@ -62,3 +83,5 @@ export function CaptureSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ maps: { flexDirection: 'row', gap: space.sm }, map: { flex: 1 } });

@@ -1,8 +1,9 @@
-import { createStore, get, update } from 'idb-keyval';
+import { get, update } from 'idb-keyval';
+import { durableStore } from '../indexedDb.web';
 import type { LoadKey } from './keys.types';
 
 // A database of its own, which signing out does not clear.
-const store = createStore('device-keys', 'keys');
+const store = durableStore('device-keys');
 
 const toHex = (bytes: ArrayBuffer): string =>
   Array.from(new Uint8Array(bytes), (byte) => byte.toString(16).padStart(2, '0')).join('');

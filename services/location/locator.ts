@@ -1,13 +1,14 @@
 /** Gives each thing captured on one form or camera its time and position. */
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Position } from '@/domain/capture';
+import { distanceM } from '@/domain/geo';
 import type { NoLocationCause } from '@/domain/vocabulary';
-import { DEADLINE_MS, startSearch, type Fix, type Search, type SearchState } from './search';
+import { DEADLINE_MS, isPoor, startSearch, type Fix, type Search, type SearchState } from './search';
 import type { Permission, Sensor } from './sensor.types';
 
 /** What a search found stands for "here" this long. After that, a save searches again. */
 const CURRENT_MS = 30_000;
-/** If that search finds nothing, a fix up to this old is still better than none; the record shows its time. */
+/** If that search does no good, a form keeps the fix that it showed, up to this old. The record has the fix's time. */
 const FALLBACK_MS = 120_000;
 
 export type LocatorState = (SearchState | { phase: 'idle' }) & {
@@ -27,6 +28,7 @@ export interface LocatorHost {
   sensor: Sensor;
   onFix(fix: Fix): void;
   onPermission(permission: Permission): void;
+  isInForeground(): boolean;
   /** Reports the app leaving and entering the foreground until the returned function is called. */
   watchForeground(listener: (inForeground: boolean) => void): () => void;
 }
@@ -51,13 +53,22 @@ function positionOf(finding: Finding, explanation: string): Position {
   return { lat, lng, accuracyM, fixAt: new Date(at).toISOString(), approximate, mocked };
 }
 
+/** A poor fix whose circle holds the earlier one says nothing against it. */
+function betterOf(finding: Finding, earlier: Finding | null): Finding {
+  if (earlier === null || typeof earlier === 'string') return finding;
+  if (typeof finding === 'string') return finding === 'timedOut' || finding === 'interrupted' ? earlier : finding;
+  const onlyVaguer = isPoor(finding) && !isPoor(earlier) && distanceM(finding, earlier) <= finding.accuracyM!;
+  return onlyVaguer && !finding.mocked ? earlier : finding;
+}
+
 export function createLocator(host: LocatorHost): Locator {
   const store = createStore<LocatorState>(() => ({ phase: 'idle', waiting: 0, explanation: '' }));
   const waiters = new Set<(finding: Finding) => void>();
   let search: Search | null = null;
   let held: { finding: Finding; since: number; used: boolean } | null = null;
   let isOpen = false;
-  let inForeground = true;
+  /** A search is owed when the app is back in the foreground. */
+  let paused = false;
   let stopListening: (() => void) | null = null;
 
   function show(state: SearchState | { phase: 'idle' }): void {
@@ -83,7 +94,6 @@ export function createLocator(host: LocatorHost): Locator {
     halt();
     stopListening?.();
     stopListening = null;
-    inForeground = true;
   }
 
   function onState(state: SearchState): void {
@@ -98,50 +108,62 @@ export function createLocator(host: LocatorHost): Locator {
     settleAll(finding);
   }
 
-  function onForeground(now: boolean): void {
-    if (now === inForeground || search?.prompting) return;
-    inForeground = now;
-    if (now) return void (isOpen && begin(false));
+  function onForeground(inForeground: boolean): void {
+    if (inForeground) return void (paused && begin(false));
+    if (search?.prompting) return;
+    paused = true;
     halt();
     settleAll('interrupted');
   }
 
   function begin(prompt: boolean): void {
+    if (!isOpen && waiters.size === 0) return;
     stopListening ??= host.watchForeground(onForeground);
+    // Android hands over a picker's result just before it says that the app is back.
+    paused = !host.isInForeground();
+    if (paused) return;
     search?.stop();
     // An old failure must not speak for a search that is under way.
     if (typeof held?.finding === 'string') held = null;
     show({ phase: 'locating' });
-    search = startSearch(host.sensor, { prompt, onState, onPermission: host.onPermission });
+    search = startSearch(host.sensor, { prompt, onState, onPermission: host.onPermission, onLateAnswer });
+  }
+
+  /** What has been sealed stays as it is, but a form that is still open gets another search. */
+  function onLateAnswer(): void {
+    if (!search) begin(false);
   }
 
   function heldFor(use: 'shot' | 'form', maxAgeMs: number): Finding | null {
-    if (!held || (use === 'shot' && held.used)) return null;
+    if (!held || (use === 'shot' && (held.used || held.finding === 'timedOut'))) return null;
     const age = Date.now() - held.since;
     return age >= 0 && age <= maxAgeMs ? held.finding : null;
+  }
+
+  function whyNoFix(): NoLocationCause {
+    if (paused) return 'interrupted';
+    return store.getState().phase === 'asking' || search?.prompting ? 'denied' : 'timedOut';
   }
 
   function mark(use: 'shot' | 'form' = 'shot'): Moment {
     const at = new Date().toISOString();
     const current = heldFor(use, CURRENT_MS);
-    const fallback = heldFor(use, FALLBACK_MS);
+    const earlier = use === 'form' ? heldFor(use, FALLBACK_MS) : null;
     if (held) held.used = true;
-    const ready = current ?? (inForeground ? null : 'interrupted');
-    if (ready) {
-      const position = positionOf(ready, store.getState().explanation);
+    if (current) {
+      const position = positionOf(current, store.getState().explanation);
       return { at, position, settled: Promise.resolve(position) };
     }
 
     let resolve: (position: Position) => void;
     const moment: Moment = { at, position: null, settled: new Promise((given) => (resolve = given)) };
-    const unanswered = (): boolean => store.getState().phase === 'asking' || Boolean(search?.prompting);
-    const deadline = setTimeout(() => settle(unanswered() ? 'denied' : 'timedOut'), DEADLINE_MS);
+    const deadline = setTimeout(() => settle(whyNoFix()), DEADLINE_MS);
     function settle(finding: Finding): void {
       clearTimeout(deadline);
       waiters.delete(settle);
-      const lost = finding === 'timedOut' || finding === 'interrupted';
-      const kept = lost && typeof fallback === 'object' ? (fallback ?? finding) : finding;
-      moment.position = positionOf(kept, store.getState().explanation);
+      // Timers stand still while a device sleeps, and a fix from after that is of another place.
+      const overslept = typeof finding === 'object' && Date.now() - Date.parse(at) > DEADLINE_MS;
+      moment.position = positionOf(betterOf(overslept ? 'timedOut' : finding, earlier), store.getState().explanation);
       resolve(moment.position);
       tidy();
     }
@@ -162,7 +184,7 @@ export function createLocator(host: LocatorHost): Locator {
         tidy();
       };
     },
-    retry: () => void ((isOpen || waiters.size > 0) && begin(true)),
+    retry: () => begin(true),
     mark,
     skip: () => settleAll('skipped'),
     explain: (explanation) => store.setState({ explanation }),

@@ -27,6 +27,8 @@ export interface SearchOptions {
   prompt: boolean;
   onState(state: SearchState): void;
   onPermission(permission: Permission): void;
+  /** The system's prompt was answered after this search had ended. */
+  onLateAnswer(): void;
 }
 
 export interface Search {
@@ -58,7 +60,7 @@ function freshnessTest(sensor: Sensor): (reading: Reading) => boolean {
   };
 }
 
-export function startSearch(sensor: Sensor, { prompt, onState, onPermission }: SearchOptions): Search {
+export function startSearch(sensor: Sensor, { prompt, onState, onPermission, onLateAnswer }: SearchOptions): Search {
   const isFresh = freshnessTest(sensor);
   let best: Fix | null = null;
   let readings = 0;
@@ -104,7 +106,8 @@ export function startSearch(sensor: Sensor, { prompt, onState, onPermission }: S
     search.prompting = false;
     // The time spent reading the prompt is not the sensor's.
     clearTimeout(deadline);
-    if (!over) deadline = setTimeout(() => fail('timedOut'), DEADLINE_MS);
+    if (over) onLateAnswer();
+    else deadline = setTimeout(() => fail('timedOut'), DEADLINE_MS);
     return permission;
   }
 

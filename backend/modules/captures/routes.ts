@@ -1,8 +1,11 @@
+import { pipeline } from 'node:stream/promises';
+import { logSecurityEvent } from '../auth/securityLog';
+import { listOwnLocations, ownLocationsCsv } from './own';
 import { logAttempt, logScan, voidAttempt } from './service';
 import { route, type Route } from '@/backend/core/route';
 import { attemptInput, scanInput, voidInput } from '@/domain/capture';
-import { attemptRecord, scanRecord } from '@/domain/captureRecords';
-import { idParams, uuid } from '@/domain/fields';
+import { attemptRecord, ownLocationRecord, scanRecord } from '@/domain/captureRecords';
+import { idParams, pageOf, pageQuery, uuid } from '@/domain/fields';
 
 export const routes: Route[] = [
   route({
@@ -43,5 +46,27 @@ export const routes: Route[] = [
     reply: attemptRecord,
     handle: ({ ctx, actor, params, body }) =>
       ctx.write((tx) => voidAttempt(tx, actor, params.id, params.attemptId, body.reason)),
+  }),
+  route({
+    method: 'get',
+    path: '/me/locations',
+    summary: 'List every position that the firm holds about the caller, newest first',
+    access: 'member',
+    query: pageQuery,
+    reply: pageOf(ownLocationRecord),
+    handle: ({ ctx, actor, query }) => listOwnLocations(ctx.db, actor, query),
+  }),
+  route({
+    method: 'get',
+    path: '/me/locations/export',
+    summary: 'Export those positions',
+    access: 'member',
+    produces: 'text/csv',
+    async handle({ ctx, actor, res }) {
+      await ctx.write((tx) =>
+        logSecurityEvent(tx, { type: 'exported', userId: actor.id, detail: 'Own location records' }),
+      );
+      await pipeline(ownLocationsCsv(ctx.db, actor), res.attachment('my-location-records.csv'));
+    },
   }),
 ];

@@ -1,0 +1,1 @@
+export { LocationRecordsScreen as default } from '@/components/location/LocationRecordsScreen';
