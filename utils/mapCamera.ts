@@ -26,7 +26,7 @@ const worldPoints = (zoom: number): number => TILE_POINTS * 2 ** zoom;
 export const clampZoom = (zoom: number, max: number = ZOOM.max): number => clamp(zoom, ZOOM.min, max);
 
 /** From 0 at the top of the world to 1 at the bottom. */
-const shareDown = (lat: number): number =>
+export const shareDown = (lat: number): number =>
   0.5 - Math.asinh(Math.tan(clamp(lat, -LAST_LATITUDE, LAST_LATITUDE) * DEGREE)) / (2 * Math.PI);
 const latitudeAt = (share: number): number => Math.atan(Math.sinh((0.5 - share) * 2 * Math.PI)) / DEGREE;
 
