@@ -28,7 +28,7 @@ export function DropTarget({ onFiles, children }: DropTargetProps): ReactElement
     if (!carriesFiles(event)) return;
     event.preventDefault();
     setOver(false);
-    onFiles?.([...event.dataTransfer.files].map((file) => ({ uri: URL.createObjectURL(file), name: file.name })));
+    onFiles?.(Array.from(event.dataTransfer.files, (file) => ({ uri: URL.createObjectURL(file), name: file.name })));
   }
 
   return (

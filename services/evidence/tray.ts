@@ -82,7 +82,7 @@ export function createTray(capture: Capturer, place: Place, attemptId?: string):
   }
 
   async function add({ uri, name, exif }: ReadyFile, source: EvidenceSource, moment?: Moment): Promise<void> {
-    const content = { ...exif, source, fileName: name, attemptId };
+    const content = { ...exif, source, caption: null, fileName: name, attemptId };
     const id = newCaptureId();
     store.setState(({ storing }) => ({ storing: [...storing, id] }));
     try {
@@ -113,6 +113,7 @@ export function createTray(capture: Capturer, place: Place, attemptId?: string):
 
   return {
     store,
+    send,
     addBatch,
     addShot: (photo, moment) => add(photo, 'camera', moment),
     pick: (source) => pickFrom(source, place).then(addBatch, (error: Error) => report('Your selection', error)),
@@ -120,7 +121,7 @@ export function createTray(capture: Capturer, place: Place, attemptId?: string):
       isOpen = true;
       return () => {
         isOpen = false;
-        send();
+        void send();
       };
     },
     setCaption(id, caption) {

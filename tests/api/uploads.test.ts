@@ -124,6 +124,7 @@ test('size and fields are checked before a byte is sent, also behind two proxies
   expect(await problem(fieldsOf(), LIMITS.fileBytes + 1)).toMatchObject({ code: 'tooLarge' });
   expect(await problem(fieldsOf({ lat: 91 }), 9)).toMatchObject({ fields: { lat: expect.any(String) } });
   expect(await problem({}, 9, { 'upload-metadata': 'filename YQ==' })).toMatchObject({ code: 'invalid' });
+  expect(await problem(fieldsOf(), 9, { 'tus-resumable': '0.2' })).toMatchObject({ code: 'invalid' });
   const { status, headers } = await tus.begin(sam, fieldsOf(), 9, { 'x-forwarded-proto': 'https, http' });
   expect([status, headers['access-control-allow-origin']]).toEqual([201, undefined]);
   expect((await tus.patch(sam, headers.location, 0, front)).status).toBe(413);
@@ -173,10 +174,10 @@ test('the sweep clears an upload a day after its last piece, and no evidence', a
 
 test('too many unfinished uploads push out the oldest', async () => {
   const [oldest, next] = [await begin(), await begin()];
-  await tus.head(sam, next);
+  await tus.patch(sam, next, 0, front);
   for (let count = 2; count <= MOST_UPLOADS_PER_USER; count++) await begin();
   const statuses = [(await tus.head(sam, oldest)).status, (await tus.head(sam, next)).status];
-  expect(statuses.sort()).toEqual([200, 404]);
+  expect(statuses).toEqual([404, 200]);
 });
 
 test.skipIf(!onSharedStores)('pieces may reach different instances, and one may be killed in the middle', async () => {

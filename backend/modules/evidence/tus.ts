@@ -1,5 +1,6 @@
 /** Puts the tus protocol in front of one user's uploads. */
 import { DataStore, Server, Upload } from '@tus/server';
+import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { evidenceFields } from './fields';
 import { refusing } from './spool';
@@ -55,23 +56,44 @@ function rethrow(_request: unknown, error: Error | { status_code: number }): nev
   throw error.status_code === 409 ? wrongOffset() : toAppError({ status: error.status_code });
 }
 
+/** A cut connection only ends the piece early: what arrived need not be sent again. */
+async function* whatArrives(request: Readable): AsyncGenerator<Buffer, void> {
+  try {
+    yield* request.iterator({ destroyOnReturn: false });
+  } catch {
+    return;
+  }
+}
+
 export async function serveTus({ ctx, actor, req, res }: Call<'member', unknown, unknown, unknown>): Promise<void> {
-  // The library refuses the list that two proxies make of this header, and has no use for it here.
-  req.rawHeaders = req.rawHeaders.filter((_, at) => req.rawHeaders[at & ~1]!.toLowerCase() !== 'x-forwarded-proto');
-  delete req.headers['x-forwarded-proto'];
   const server = new Server({
     path: '/uploads',
     datastore: new OwnUploads(ctx, actor),
-    namingFunction: () => crypto.randomUUID(),
+    namingFunction: () => randomUUID(),
     relativeLocation: true,
     allowedOrigins: () => false,
     onResponseError: rethrow,
   });
+  // The library has no use for a proxy's headers here, and refuses those that two proxies make.
+  const headers = Object.entries(req.headers).filter(([name]) => /^(tus|upload|content)-/.test(name)) as [
+    string,
+    string,
+  ][];
+  const bytes = whatArrives(req);
+  const body = req.method === 'HEAD' ? null : bytes;
   try {
-    await server.handle(req, res);
-  } catch (error) {
-    // A half-read body is left paused, and a client reads no reply until it has sent the rest.
-    req.removeAllListeners('data').resume();
-    throw error;
+    const reply = await server.handleWeb(
+      new Request(ctx.config.publicUrl + req.path, {
+        method: req.method,
+        headers,
+        body,
+        duplex: 'half',
+      } as RequestInit),
+    );
+    if (!reply.ok) throw new AppError('invalid', `This is not a tus 1.0 request: ${(await reply.text()).trim()}.`);
+    res.status(reply.status).set(Object.fromEntries(reply.headers)).end();
+  } finally {
+    // A client reads no reply until it has sent the rest of its body.
+    void bytes.return().then(() => req.resume());
   }
 }
