@@ -13,6 +13,8 @@ export function removeIfThere(target: File | Directory): void {
 export function writeFile(file: File, bytes: Bytes): void {
   file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
+  // On a disk that is nearly full Android writes what fits, and reports no error.
+  if (file.size !== bytes.length) throw new Error('The disk is full.');
 }
 
 const copies = (): Directory => new Directory(Paths.cache, 'outbox-copies');

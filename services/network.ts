@@ -9,10 +9,9 @@ const PROBE_EVERY_MS = 3000;
 
 export const networkStore = createStore<{ online: boolean }>(() => ({ online: true }));
 
-let probe: Promise<boolean> | null = null;
+let probe: { answer: Promise<boolean>; deadline: AbortController } | null = null;
 
-async function isHealthy(serverUrl: string): Promise<boolean> {
-  const deadline = new AbortController();
+async function isHealthy(serverUrl: string, deadline: AbortController): Promise<boolean> {
   const timer = setTimeout(() => deadline.abort(), PROBE_TIMEOUT_MS);
   try {
     const call = { method: 'GET', url: `${serverUrl}/health`, signal: deadline.signal } as const;
@@ -27,16 +26,22 @@ async function isHealthy(serverUrl: string): Promise<boolean> {
 export function checkConnection(): Promise<boolean> {
   const { serverUrl } = sessionStore.getState();
   if (!serverUrl) return Promise.resolve(false);
-  const asked: Promise<boolean> =
-    probe ??
-    isHealthy(serverUrl).then((online) => {
-      // An answer about the network that the device has since left says nothing about this one.
-      if (probe !== asked) return online;
-      probe = null;
-      networkStore.setState({ online });
-      return online;
-    });
-  return (probe = asked);
+  if (probe) return probe.answer;
+  const deadline = new AbortController();
+  const answer = isHealthy(serverUrl, deadline).then((online) => {
+    if (probe?.deadline !== deadline) return online;
+    probe = null;
+    networkStore.setState({ online });
+    return online;
+  });
+  probe = { answer, deadline };
+  return answer;
+}
+
+/** A question put to the network that the device has left says nothing about this one, and must keep nobody waiting. */
+function abandonProbe(): void {
+  probe?.deadline.abort();
+  probe = null;
 }
 
 export interface ConnectionEvents {
@@ -57,7 +62,7 @@ export function watchConnection(events: ConnectionEvents): () => void {
     () => clearInterval(timer),
     networkStore.subscribe(({ online }, before) => online && !before.online && events.onChance()),
     link.onChange((connected) => {
-      probe = null;
+      abandonProbe();
       if (connected) events.onNewNetwork();
       networkStore.setState({ online: connected });
       if (connected) void checkConnection();

@@ -32,11 +32,21 @@ export const cacheStore = createStore<{ restoring: boolean }>(() => ({ restoring
 let current: { key: string; saved: SavedCache } | null = null;
 let saveTimer: ReturnType<typeof setTimeout> | undefined;
 let emptied: Promise<unknown> = Promise.resolve();
+let restored: Promise<unknown> = Promise.resolve();
 
 export async function saveCacheNow(): Promise<void> {
   clearTimeout(saveTimer);
   saveTimer = undefined;
   if (!cacheStore.getState().restoring) await current?.saved.save();
+}
+
+/** Resolves once the change would outlive a kill. */
+export async function changeSavedCache(change: () => void): Promise<void> {
+  const mine = current;
+  await restored;
+  if (!mine || mine !== current) return;
+  change();
+  await saveCacheNow();
 }
 
 /** Gives the cache's storage up, for something that cannot be fetched again. */
@@ -59,7 +69,7 @@ function followSession(): void {
   if (stopped || !current) emptied = Promise.resolve(stopped).then(() => keyValue.clear(CACHE_PREFIX).catch(() => {}));
 
   const mine = current;
-  void emptied.then(async () => {
+  restored = emptied.then(async () => {
     await mine?.saved.restore();
     if (mine && mine === current) cacheStore.setState({ restoring: false });
   });

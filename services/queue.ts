@@ -10,13 +10,13 @@ import { api } from './api';
 import { signCapture } from './deviceKey';
 import { checkConnection, networkStore } from './network';
 import { lastOwner, ownerKey, type Owner } from './owner';
-import { evictSavedCache, queryClient } from './queryCache';
+import { changeSavedCache, evictSavedCache, queryClient } from './queryCache';
 import { showInJob } from './queue/delivered';
 import { OutboxError, type Amendment, type NewItem, type OutboxEntry, type StoredEntry } from './queue/entry';
 import { EMPTY_VIEW, Queue, type QueueView } from './queue/machine';
 import { systemClock as clock } from './queue/parts';
 import { saveDetailsOut, saveFileOut } from './queue/saveOut';
-import { sendingOver } from './queue/transport';
+import { sendingOver, UPLOAD_SIZES } from './queue/transport';
 import { session, sessionStore } from './session';
 
 export const outboxStore = createStore<QueueView>(() => EMPTY_VIEW);
@@ -42,12 +42,13 @@ function createQueue(owner: Owner): Queue {
     sign: signCapture,
     makeRoom: evictSavedCache,
     transport: {
-      send: sendingOver({ api, upload, files, clock, serverUrl: owner.serverUrl }),
+      send: sendingOver({ api, upload, files, clock, serverUrl: owner.serverUrl, ...UPLOAD_SIZES }),
       seemsOnline: () => networkStore.getState().online,
       isReachable: checkConnection,
     },
-    onDelivered(entry, record) {
-      showInJob(queryClient, entry, record);
+    async onDelivered(entry, record) {
+      // A job read offline without the attempt that was just sent would invite a second one.
+      await changeSavedCache(() => showInJob(queryClient, entry, record));
       if (record.late) announce({ type: 'late', entry });
     },
     onFailed: (entry, reason) => announce({ type: 'failed', entry, reason }),

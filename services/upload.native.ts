@@ -6,15 +6,19 @@ import type { Bytes } from './files.types';
 import type { Upload, WireReply, WireRequest } from './upload.types';
 
 const staging = (): Directory => new Directory(Paths.cache, 'outbox-sending');
+/** What a killed run left there goes once only, because several uploads can be under way together. */
+let swept = false;
 
 /** The system's uploader takes only files. Null on a full disk, which must not stop the sending that empties it. */
 function stage(body: Bytes): File | null {
+  const file = new File(staging(), randomUUID());
   try {
-    removeIfThere(staging());
-    const file = new File(staging(), randomUUID());
+    if (!swept) removeIfThere(staging());
+    swept = true;
     writeFile(file, body);
     return file;
   } catch {
+    removeIfThere(file);
     return null;
   }
 }

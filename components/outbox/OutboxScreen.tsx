@@ -6,12 +6,12 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
+import { formatBytes } from '@/domain/evidence';
 import { countOf } from '@/domain/text';
 import { useColumnStyle } from '@/hooks/layout';
-import { useOutboxView } from '@/hooks/queue';
+import { outbox, useOutboxView } from '@/hooks/queue';
 import type { OutboxEntry } from '@/services/queue/entry';
 import type { QueueView } from '@/services/queue/machine';
-import { formatSize } from '@/utils/outbox';
 import { LastSynced } from './LastSynced';
 import { OutboxSummary, SendNowButton } from './OutboxSummary';
 import { PendingItem } from './PendingItem';
@@ -31,7 +31,7 @@ function rowsOf({ unsent, sent }: QueueView): Row[] {
 function subtitleOf({ unsent }: QueueView): string {
   if (unsent.length === 0) return 'Nothing waiting';
   const bytes = unsent.reduce((sum, entry) => sum + (entry.file?.sizeBytes ?? 0), 0);
-  return `${countOf(unsent.length, 'unsent item')}${bytes > 0 ? ` · ${formatSize(bytes)}` : ''}`;
+  return `${countOf(unsent.length, 'unsent item')}${bytes > 0 ? ` · ${formatBytes(bytes)}` : ''}`;
 }
 
 const keyOf = (row: Row): string => (typeof row === 'string' ? row : row.id);
@@ -59,6 +59,14 @@ export function OutboxScreen(): ReactElement {
             icon="cloud-done"
             title="Nothing to send"
             message="Attempts, scans and evidence wait here, safe on this device, whenever you have no connection."
+          />
+        ) : view.unavailable ? (
+          <EmptyState
+            icon="alert-circle"
+            tone="map"
+            title="Storage can’t be read"
+            message="Nothing has been deleted. Try again, or restart the app."
+            action={{ label: 'Try again', icon: 'refresh', onPress: () => void outbox.drain() }}
           />
         ) : (
           <Skeleton />

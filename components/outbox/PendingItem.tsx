@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
+import { formatBytes } from '@/domain/evidence';
 import { formatMoment } from '@/domain/time';
 import type { OutboxEntry } from '@/services/queue/entry';
-import { formatSize, titleOf } from '@/utils/outbox';
+import { titleOf } from '@/utils/outbox';
 import { FailedActions } from './FailedActions';
 import { ItemPicture } from './ItemPicture';
 import { PendingStatus } from './PendingStatus';
@@ -18,9 +19,10 @@ interface Props {
 
 function remarkOn({ state, file, progress, receipt, heldBack, sealed, tries, input }: OutboxEntry): string | null {
   if (receipt?.late) return 'The job had moved on, so this was stored as a late arrival and the office was told.';
-  if (state === 'uploading' && file) return `${formatSize(progress * file.sizeBytes)} of ${formatSize(file.sizeBytes)}`;
+  if (state === 'uploading' && file)
+    return `${formatBytes(progress * file.sizeBytes)} of ${formatBytes(file.sizeBytes)}`;
   if (state !== 'queued') return null;
-  if (heldBack) return 'Waits for an earlier item that failed.';
+  if (heldBack) return 'Waits for its attempt, which failed.';
   if (!sealed) return input.lat == null && !input.noLocationCause ? 'Saved. Finding the location…' : 'Saved.';
   return tries > 0 ? 'Not sent yet. Trying again shortly.' : null;
 }
@@ -38,7 +40,7 @@ export const PendingItem = memo(function PendingItem({ entry, withJob }: Props):
             {titleOf(entry)}
           </Text>
           {withJob && Boolean(entry.jobLabel) && <Text numberOfLines={1}>{entry.jobLabel}</Text>}
-          <Text variant="meta">{entry.file ? `${when} · ${formatSize(entry.file.sizeBytes)}` : when}</Text>
+          <Text variant="meta">{entry.file ? `${when} · ${formatBytes(entry.file.sizeBytes)}` : when}</Text>
           <View style={styles.status}>
             <PendingStatus entry={entry} />
             {remark && <Text variant="meta">{remark}</Text>}

@@ -18,6 +18,8 @@ export interface StoredFile {
 /** How sending has gone so far. Losing this costs a repeated request and nothing more. */
 export interface SendNotes {
   tries: number;
+  /** When the last try that counted ended, by the device's clock. */
+  triedAt: number;
   /** Why the item has failed. Such an item waits for the user. */
   failure: string | null;
   /** The resumable upload that holds some of the file. */
@@ -35,7 +37,6 @@ export type StoredEntry = Capture &
     jobId: string;
     jobLabel: string;
     file: StoredFile | null;
-    dependsOn: string[];
     /** Until it is sealed an item can be amended and is not sent. Afterwards its content never changes. */
     sealed: boolean;
     /** The run of the app that added it, and that is expected to seal it. */
@@ -60,7 +61,6 @@ export interface NewItem<Kind extends CaptureKind = CaptureKind> {
   jobLabel?: string;
   input: Kind extends unknown ? Omit<CaptureInput<Kind>, 'sha256'> : never;
   file?: LocalFile;
-  dependsOn?: string[];
   sealed: boolean;
 }
 
@@ -75,8 +75,7 @@ export function readEntry(text: string): StoredEntry | null {
       CAPTURE_KINDS.includes(entry.kind) &&
       typeof entry.id === 'string' &&
       entry.input.id === entry.id &&
-      Number.isInteger(entry.position) &&
-      Array.isArray(entry.dependsOn);
+      Number.isInteger(entry.position);
     return isWhole ? entry : null;
   } catch {
     return null;

@@ -1,7 +1,13 @@
-/** One owner's entries in lasting storage. Storage is the truth: every change reads it again under a lock. */
+/** One owner's entries in lasting storage. Every change is made under a lock, on entries that are up to date. */
 import type { KeyValue } from '../keyValue.types';
 import { OUTBOX_PREFIX, readEntry, type SendNotes, type StoredEntry } from './entry';
 import type { Tabs } from './tabs.types';
+
+/**
+ * iOS keeps a value of this length in a file of its own, replaced in one step. When a value shrinks below it, that
+ * file is deleted before the new value is saved, and a kill in between would lose the entry. So entries are padded.
+ */
+const OWN_FILE_CHARS = 1025;
 
 export interface LedgerParts {
   keyValue: KeyValue;
@@ -17,6 +23,8 @@ export class Ledger {
   unreadable = 0;
 
   private readonly prefix: string;
+  /** The count of changes that `known` reflects. */
+  private upTo: number | null = null;
   private known = new Map<string, { text: string; entry: StoredEntry | null }>();
   /** Notes that storage refused. A full device must still be able to send, which is what empties it. */
   private readonly unwritten = new Map<string, Partial<SendNotes>>();
@@ -32,15 +40,7 @@ export class Ledger {
   /** Runs `task` on fresh entries, with no other change between its reads and its writes. */
   change<T>(task: () => Promise<T>): Promise<T> {
     return this.parts.tabs.exclusively(`${this.prefix}change`, async () => {
-      const pairs = await this.parts.keyValue.list(this.prefix);
-      this.known = new Map(
-        pairs.map(([key, text]) => {
-          const id = key.slice(this.prefix.length);
-          const before = this.known.get(id);
-          return [id, before?.text === text ? before : { text, entry: readEntry(text) }];
-        }),
-      );
-      this.arrange();
+      if (this.upTo === null || this.upTo !== this.parts.tabs.changeCount()) await this.load();
       return task();
     });
   }
@@ -69,7 +69,7 @@ export class Ledger {
 
   /** Only inside `change`. */
   async put(entry: StoredEntry): Promise<void> {
-    const text = JSON.stringify(entry);
+    const text = JSON.stringify(entry).padEnd(OWN_FILE_CHARS);
     await this.insisting(() => this.parts.keyValue.set(this.prefix + entry.id, text));
     this.known.set(entry.id, { text, entry });
     this.written(entry.id);
@@ -104,10 +104,24 @@ export class Ledger {
     }
   }
 
+  private async load(): Promise<void> {
+    const pairs = await this.parts.keyValue.list(this.prefix);
+    this.known = new Map(
+      pairs.map(([key, text]) => {
+        const id = key.slice(this.prefix.length);
+        const before = this.known.get(id);
+        return [id, before?.text === text ? before : { text, entry: readEntry(text) }];
+      }),
+    );
+    this.upTo = this.parts.tabs.changeCount();
+    this.arrange();
+  }
+
   private written(id: string): void {
     this.unwritten.delete(id);
-    this.arrange();
     this.parts.tabs.announce();
+    this.upTo = this.parts.tabs.changeCount();
+    this.arrange();
   }
 
   private arrange(): void {

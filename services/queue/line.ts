@@ -14,29 +14,21 @@ export function backoffMs(setbacks: number, random: number): number {
 export interface Line {
   /** What can be sent, in order. */
   ready: StoredEntry[];
-  /** The ids of items that depend on a failed one. */
+  /** The ids of photos whose attempt is ahead of them and has failed. */
   heldBack: Set<string>;
 }
 
 /** A failed item steps aside with whatever depends on it. An unsealed one holds up the rest of its job. */
 export function lineUp(entries: StoredEntry[]): Line {
   const line: Line = { ready: [], heldBack: new Set() };
-  const aside = new Set<string>();
-  const waiting = new Set<string>();
+  const failed = new Set<unknown>();
   const waitingJobs = new Set<string>();
   for (const entry of entries) {
     if (entry.receipt) continue;
-    if (entry.failure) {
-      aside.add(entry.id);
-    } else if (entry.dependsOn.some((id) => aside.has(id))) {
-      aside.add(entry.id);
-      line.heldBack.add(entry.id);
-    } else if (!entry.sealed || waitingJobs.has(entry.jobId) || entry.dependsOn.some((id) => waiting.has(id))) {
-      waiting.add(entry.id);
-      waitingJobs.add(entry.jobId);
-    } else {
-      line.ready.push(entry);
-    }
+    if (entry.failure) failed.add(entry.id);
+    else if (entry.kind === 'evidence' && failed.has(entry.input.attemptId)) line.heldBack.add(entry.id);
+    else if (!entry.sealed || waitingJobs.has(entry.jobId)) waitingJobs.add(entry.jobId);
+    else line.ready.push(entry);
   }
   return line;
 }

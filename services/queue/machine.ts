@@ -11,6 +11,8 @@ import { Sender } from './sender';
 export interface QueueView {
   /** False until storage has been read. */
   loaded: boolean;
+  /** Storage was asked and has not let itself be read. */
+  unavailable: boolean;
   /** In sending order. */
   unsent: OutboxEntry[];
   /** The latest deliveries, newest first. */
@@ -18,7 +20,7 @@ export interface QueueView {
   unreadable: number;
 }
 
-export const EMPTY_VIEW: QueueView = { loaded: false, unsent: [], sent: [], unreadable: 0 };
+export const EMPTY_VIEW: QueueView = { loaded: false, unavailable: false, unsent: [], sent: [], unreadable: 0 };
 
 /** The old list if nothing in it has changed, so that screens do not draw again. */
 function keptIfSame<T>(before: T[], after: T[]): T[] {
@@ -131,7 +133,7 @@ export class Queue {
 
   /** If storage cannot be read just now, the sender comes back to it. */
   refresh(): Promise<void> {
-    return this.ledger.reload().catch(() => {});
+    return this.ledger.reload().catch(() => this.view.setState(({ loaded }) => ({ unavailable: !loaded })));
   }
 
   private present(entry: StoredEntry, heldBack: boolean): OutboxEntry {
@@ -154,6 +156,7 @@ export class Queue {
     const sent = all.filter((entry) => entry.receipt).reverse();
     this.view.setState({
       loaded: true,
+      unavailable: false,
       unsent: keptIfSame(before.unsent, unsent),
       sent: keptIfSame(before.sent, sent),
       unreadable,

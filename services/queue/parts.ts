@@ -65,6 +65,7 @@ export interface QueueParts extends LedgerParts {
   transport: Transport;
   newId(): string;
   sign(kind: CaptureKind, userId: string, jobId: string, input: ParsedCapture): Promise<Envelope>;
-  onDelivered(entry: StoredEntry, record: ServerRecord): void;
+  /** The item shows as pending until this resolves. */
+  onDelivered(entry: StoredEntry, record: ServerRecord): Promise<void>;
   onFailed(entry: StoredEntry, reason: string): void;
 }

@@ -6,9 +6,12 @@ import type { StoredFile } from './entry';
 import { contentOf, exchange, postJson, type Route } from './exchange';
 import { Setback, type Delivery } from './parts';
 
-/** Small enough to repeat on a poor connection, and for nginx's default limit on a body. */
-export const PIECE_BYTES = 1024 * 1024;
 const TUS = { 'tus-resumable': '1.0.0' };
+
+export interface Pieces {
+  files: Pick<Files, 'read'>;
+  pieceBytes: number;
+}
 
 export interface ResumableFile {
   file: StoredFile;
@@ -22,6 +25,9 @@ export function metadataOf(fields: object): string {
 
 const isGone = ({ status }: WireReply): boolean => status === 404 || status === 410;
 
+/** The next try asks where the upload stands. */
+const lostPlace = (): Setback => new Setback('faulted', 'The upload lost its place.');
+
 function unexpected(reply: WireReply): never {
   contentOf(reply);
   throw new Setback('faulted', 'The server did not confirm the upload.');
@@ -33,8 +39,7 @@ function offsetIn(reply: WireReply, sizeBytes: number): number {
 }
 
 export async function sendResumably(
-  route: Route,
-  files: Pick<Files, 'read'>,
+  route: Route & Pieces,
   { file, metadata, uploadId }: ResumableFile,
   delivery: Delivery,
 ): Promise<unknown> {
@@ -51,7 +56,7 @@ export async function sendResumably(
   async function sendFrom(id: string, start: number): Promise<unknown> {
     for (let offset = start; offset < file.sizeBytes;) {
       const from = offset;
-      const piece = await files.read(file.path, from, Math.min(PIECE_BYTES, file.sizeBytes - from));
+      const piece = await route.files.read(file.path, from, Math.min(route.pieceBytes, file.sizeBytes - from));
       delivery.onProgress(from);
       const reply = await exchange(route, {
         method: 'PATCH',
@@ -60,14 +65,14 @@ export async function sendResumably(
         body: () => piece,
         onProgress: (share) => delivery.onProgress(from + share * piece.length),
       });
-      // The next try asks where the upload stands.
-      if (isGone(reply) || reply.status === 409) throw new Setback('faulted', 'The upload lost its place.');
+      if (isGone(reply) || reply.status === 409) throw lostPlace();
       offset = offsetIn(reply, file.sizeBytes);
       if (offset <= from) return unexpected(reply);
       // Only resuming counts. An upload that keeps starting again gets nowhere, and must fail in the end.
       if (start > 0) delivery.onAdvance();
     }
     const reply = await postJson(route, `/uploads/${id}/finish`, {});
+    if (isGone(reply)) throw lostPlace();
     // Bytes that the server has turned down are not worth resuming.
     if (reply.status === 400) await delivery.rememberUpload(null);
     return contentOf(reply);

@@ -121,7 +121,7 @@ export class Sender {
         rememberUpload: (uploadId) => this.ledger.note(id, { uploadId }),
       });
       if (!isRecordOf(entry, reply)) throw new Setback('faulted', 'The reply did not come from your firm’s server.');
-      this.parts.onDelivered(entry, reply);
+      await this.parts.onDelivered(entry, reply);
       await this.keeper.receive(id, reply).catch(() => {
         throw new Setback('deferred', 'The receipt could not be stored.');
       });
@@ -149,14 +149,18 @@ export class Sender {
   }
 
   private async afterSetback(entry: StoredEntry, setback: Setback, advanced: boolean): Promise<number | null> {
+    const { clock } = this.parts;
     if (setback.kind === 'deferred') return Math.max(setback.retryAfterMs, this.outage());
     if (setback.kind === 'faulted') {
       // A try counts against the item only if the server was there to be tried.
       if (!(await this.parts.transport.isReachable())) return this.outage();
+      // Nor does one ahead of its backoff, or five open tabs would use up all five in a moment.
+      const isEarly = entry.tries > 0 && Math.abs(clock.now() - entry.triedAt) < backoffMs(entry.tries, 0);
+      if (isEarly && !advanced) return backoffMs(entry.tries, clock.random());
       const tries = advanced ? 1 : entry.tries + 1;
       if (tries < MOST_TRIES) {
-        await this.ledger.note(entry.id, { tries });
-        return backoffMs(tries, this.parts.clock.random());
+        await this.ledger.note(entry.id, { tries, triedAt: clock.now() });
+        return backoffMs(tries, clock.random());
       }
     }
     const failure = setback.kind === 'refused' ? setback.message : `Tried ${MOST_TRIES} times. ${setback.message}`;

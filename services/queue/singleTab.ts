@@ -3,6 +3,7 @@ import type { Tabs } from './tabs.types';
 export function singleTab(): Tabs {
   const turns = new Map<string, Promise<unknown>>();
   const claimed = new Set<string>();
+  let changes = 0;
   return {
     exclusively(name, task) {
       const result = (turns.get(name) ?? Promise.resolve()).then(task);
@@ -17,7 +18,8 @@ export function singleTab(): Tabs {
       return () => void claimed.delete(name);
     },
     isClaimed: async (name) => claimed.has(name),
-    announce() {},
+    changeCount: () => changes,
+    announce: () => void changes++,
     onAnnounce: () => () => {},
   };
 }

@@ -8,4 +8,6 @@ export interface Tabs {
   /** Tells the other copies that the stored queue has changed. */
   announce(): void;
   onAnnounce(listener: () => void): () => void;
+  /** How many changes have been announced. Null where word of one may still be on its way. */
+  changeCount(): number | null;
 }

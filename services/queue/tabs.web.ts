@@ -9,6 +9,7 @@ export const tabs: Tabs = {
       (granted) => void navigator.locks.request(name, () => new Promise<void>((release) => granted(release))),
     ),
   isClaimed: (name) => navigator.locks.request(name, { ifAvailable: true }, (lock) => lock === null),
+  changeCount: () => null,
   announce: () => channel.postMessage(null),
   onAnnounce(listener) {
     channel.addEventListener('message', listener);

@@ -1,16 +1,18 @@
 /** How each kind of item travels to the API. */
 import { LIMITS } from '@/domain/limits';
-import type { Files } from '../files.types';
 import { multipart } from '../multipart';
 import type { StoredEntry } from './entry';
 import { contentOf, exchange, postJson, sentAt, type Route } from './exchange';
 import { Setback, type Delivery, type Transport } from './parts';
-import { metadataOf, sendResumably } from './resumable';
+import { metadataOf, sendResumably, type Pieces } from './resumable';
 
 /** Proxies commonly refuse a header over 8 KB. A file with a caption that long goes in one piece. */
 const LONGEST_METADATA = 7000;
 
-export type Wire = Omit<Route, 'signal' | 'userId'> & { files: Pick<Files, 'read'> };
+/** A piece is small enough to repeat on a poor connection, and for nginx's default limit on a body. */
+export const UPLOAD_SIZES = { resumableAboveBytes: LIMITS.resumableAboveBytes, pieceBytes: 1024 * 1024 };
+
+export type Wire = Omit<Route, 'signal' | 'userId'> & Pieces & { resumableAboveBytes: number };
 
 async function sendEvidence(route: Route & Wire, entry: StoredEntry, delivery: Delivery): Promise<unknown> {
   const { file, uploadId } = entry;
@@ -20,8 +22,8 @@ async function sendEvidence(route: Route & Wire, entry: StoredEntry, delivery: D
   const fields = Object.fromEntries(given);
 
   const metadata = metadataOf(fields);
-  if (file.sizeBytes > LIMITS.resumableAboveBytes && metadata.length <= LONGEST_METADATA) {
-    return sendResumably(route, route.files, { file, metadata, uploadId }, delivery);
+  if (file.sizeBytes > route.resumableAboveBytes && metadata.length <= LONGEST_METADATA) {
+    return sendResumably(route, { file, metadata, uploadId }, delivery);
   }
   const content = await route.files.read(file.path, 0, file.sizeBytes);
   const boundary = `item-${entry.id}`;

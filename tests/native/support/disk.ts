@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
 
 const newContainer = () => path.join(tmpdir(), `psj-phone-${randomUUID()}`);
 let container = newContainer();
@@ -21,6 +22,8 @@ export const pathOf = (uri) => (fileURLToPath(uri).startsWith(container) ? fileU
 export const disk = {
   /** Files and AsyncStorage refuse every write. */
   full: false,
+  /** No file can grow beyond this. */
+  freeBytes: Infinity,
   get documents() {
     return folder('Documents');
   },
@@ -33,10 +36,12 @@ export const disk = {
     return uriOf(path.join(disk.cache, name));
   },
   read: (uri) => fs.readFileSync(pathOf(uri)),
-  /** A write to a full disk leaves half a file behind. */
+  /** Android writes what fits and reports an error only if nothing did. */
   write(uri, bytes, flag = 'w') {
-    fs.writeFileSync(pathOf(uri), disk.full ? bytes.subarray(0, bytes.length >> 1) : bytes, { flag });
-    if (disk.full) throw new Error('ENOSPC (No space left on device)');
+    const fitting = bytes.subarray(0, disk.full ? 0 : disk.freeBytes);
+    fs.writeFileSync(pathOf(uri), fitting, { flag });
+    if (disk.full || (fitting.length < bytes.length && Platform.OS === 'ios'))
+      throw new Error('ENOSPC (No space left on device)');
   },
   /** The full paths of all files under a folder. */
   filesIn: (under) =>
@@ -53,6 +58,6 @@ export const disk = {
   },
   erase() {
     fs.rmSync(container, { recursive: true, force: true });
-    disk.full = false;
+    Object.assign(disk, { full: false, freeBytes: Infinity });
   },
 };
