@@ -1,5 +1,6 @@
 import type { Config } from './config';
 import { AppError } from './errors';
+import { escapeHtml } from '@/domain/html';
 
 export interface Mail {
   to: string;
@@ -17,8 +18,6 @@ export interface Mailer {
 
 const PRODUCT = 'Process Server Job';
 const TIMEOUT_MS = 10_000;
-
-const escapeHtml = (text: string): string => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 export function mailText({ paragraphs: [first, ...rest], highlight }: Mail): string {
   return [first, highlight, ...rest].filter(Boolean).join('\n\n');

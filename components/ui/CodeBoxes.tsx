@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { radius, space } from '@/constants/theme';
+import { radius } from '@/constants/theme';
 import { makeStyles } from '@/hooks/theme';
 import { Field } from './Field';
 import { Text } from './Text';
@@ -70,14 +70,14 @@ export function CodeBoxes({
 }
 
 const useStyles = makeStyles((t) => ({
-  boxes: { flexDirection: 'row', gap: space.sm },
+  boxes: { flexDirection: 'row', gap: 6 },
   box: {
     flex: 1,
     height: 64,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
-    borderRadius: radius.button,
+    borderRadius: radius.input,
     borderColor: t.colors.fieldEdge,
     backgroundColor: t.colors.field,
   },
