@@ -2,6 +2,7 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import type { SetBackgroundSending } from './background.types';
+import { sendIdleTrays } from './evidence/tray';
 import { outbox } from './queue';
 import { session } from './session';
 
@@ -11,6 +12,7 @@ const EVERY_MINUTES = 15;
 
 defineTask(TASK, async () => {
   await session.start();
+  await sendIdleTrays();
   await outbox.drain();
   return BackgroundTaskResult.Success;
 });

@@ -24,6 +24,7 @@ function keep(name, load = () => jest.requireActual(name)) {
   'luxon',
   'react',
   'react-hook-form',
+  'react-native/Libraries/EventEmitter/RCTDeviceEventEmitter',
   'react-native-gesture-handler',
   'react-native-screens',
   'zod',

@@ -23,6 +23,19 @@ export async function until(check, timeoutMs = 30_000) {
   }
 }
 
+const keptSessions = new Map();
+let resumedAs;
+
+function keepSession() {
+  const { user, lapsed } = JSON.parse(storage.get('session.profile') ?? '{}');
+  const session = [...storage].filter(([key]) => key.startsWith('session.'));
+  keptSessions.set(
+    resumedAs,
+    user?.email === resumedAs && !lapsed && { storage: session, keychain: [...keychain.items] },
+  );
+  resumedAs = undefined;
+}
+
 export const phone = {
   /** AsyncStorage, as a Map. */
   storage,
@@ -45,6 +58,16 @@ export const phone = {
     await session.setServerUrl(server.url);
     const code = await server.codeFor(email, () => api.anonymous('POST', '/auth/start', { email }));
     await session.signIn({ email, code });
+  },
+
+  /** As `signIn`, but the session is carried from test to test, because an address gets only a few codes an hour. */
+  async resume(server, person) {
+    const kept = keptSessions.get(person.email);
+    resumedAs = person.email;
+    if (!kept) return phone.signIn(server, person);
+    for (const [key, value] of kept.storage) storage.set(key, value);
+    for (const [key, value] of kept.keychain) keychain.items.set(key, value);
+    await phone.load('@/services/session').session.start();
   },
 
   /** Draws one screen or component inside the app's providers. `route` is like 'jobs/[id]/scan', and `url` fills it in. */
@@ -109,6 +132,8 @@ export const phone = {
   },
 
   async reset() {
+    phone.kill();
+    if (resumedAs) keepSession();
     await phone.reinstall();
     keychain.items.clear();
     keychain.locked = false;
