@@ -15,7 +15,7 @@ import { SecurityPage } from './SecurityPage';
 const COMPUTER = / on (Windows|Mac|Chromebook|Linux|a computer)$/;
 
 function DeviceRow({ device, now, right }: { device: DeviceSession; now: number; right?: ReactNode }): ReactElement {
-  const signedIn = `Signed in with a ${device.method}, ${formatMoment(device.createdAt, useTimeZone())}`;
+  const signedIn = `Signed in with a ${device.method}\n${formatMoment(device.createdAt, useTimeZone())}`;
   return (
     <Row
       icon={COMPUTER.test(device.deviceName) ? 'laptop-outline' : 'phone-portrait-outline'}
@@ -73,7 +73,7 @@ export function DevicesScreen(): ReactElement {
                 />
               ))}
             </Card>
-            <Text variant="meta">A device that is not used for 30 days is signed out by itself.</Text>
+            <Text variant="meta">A device unused for 30 days is signed out.</Text>
           </Section>
           <ActionDialog
             visible={asking}

@@ -43,7 +43,7 @@ function PasskeyCard({ passkey: { id, name, synced, createdAt, lastUsedAt } }: {
         <View style={styles.kind}>
           <Chip label={synced ? 'Synced' : 'On one device'} icon={synced ? 'cloud-done' : 'hardware-chip'} />
         </View>
-        <IconButton icon="pencil-outline" label={`Rename ${name}`} onPress={() => setAsking('rename')} />
+        <IconButton icon="create-outline" label={`Rename ${name}`} onPress={() => setAsking('rename')} />
         <IconButton icon="trash-outline" tone="danger" label={`Remove ${name}`} onPress={() => setAsking('remove')} />
       </View>
       <PasskeyNameDialog

@@ -26,7 +26,7 @@ export function SignInScreen(): ReactElement {
   return (
     <AuthPage
       title="Sign in"
-      subtitle="We e-mail you a code. There is no password."
+      subtitle="No password: we e-mail you a code."
       notices={<LapsedNotice />}
       footer={
         choosesServer && (

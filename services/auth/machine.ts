@@ -2,18 +2,23 @@ import { createStore } from 'zustand/vanilla';
 import type { CredentialInput, Grant } from '@/domain/auth';
 import type { Access } from './device.types';
 import type { Session, SessionDependencies, SessionState, TokenRequest } from './machine.types';
+import { createRevoker } from './revoker';
 import { ApiFailure, isTokenRefusal, refused, unreachable, type TokenRefusal } from './transport';
-import { openVault, type Credential, type Profile } from './vault';
+import { openVault, proofOf, type Credential, type Profile } from './vault';
 
 const EXPIRY_MARGIN_MS = 30_000;
 const OTHER_TAB_MS = 1000;
-const REVOKE_RETRY_MS = 15_000;
 const KEYCHAIN_TRIES = 3;
-/** Keeps the keychain entry small. A session that falls off the list ends by disuse. */
-const REMEMBERED_SIGN_OUTS = 4;
+
+/** Callers must not take a failed refresh for a refusal of their own request. */
+function asTemporary(error: unknown): never {
+  if (!(error instanceof ApiFailure)) throw unreachable('This device’s storage is not available.');
+  throw isTokenRefusal(error) || error.status >= 429 ? error : unreachable(error.message);
+}
 
 /** Storage is the truth and the store mirrors it. Every change to storage is made inside `device.exclusive`. */
-export function createSession({ clock, device, transport }: SessionDependencies): Session {
+export function createSession(dependencies: SessionDependencies): Session {
+  const { clock, device, transport } = dependencies;
   const vault = openVault(device);
   const store = createStore<SessionState>(() => ({
     status: 'loading',
@@ -22,6 +27,7 @@ export function createSession({ clock, device, transport }: SessionDependencies)
     serverUrl: '',
     lapsed: null,
   }));
+  const revokeLeftovers = createRevoker(dependencies, vault);
   const cleanups = new Set<(userId: string) => unknown>();
   let access: Access | null = null;
   let started: Promise<void> | undefined;
@@ -29,7 +35,6 @@ export function createSession({ clock, device, transport }: SessionDependencies)
   let underWay: AbortController | undefined;
   let heardFromTab: (() => void) | undefined;
   let cancelRevokeRetry: (() => void) | undefined;
-  let knownRotation = Infinity;
   let keychainFailures = 0;
   let changes = 0;
 
@@ -58,15 +63,6 @@ export function createSession({ clock, device, transport }: SessionDependencies)
     if (changes === before) show(profile);
   }
 
-  async function keep(credential: Credential): Promise<void> {
-    const others = ((await vault.credentials.read()) ?? []).filter((one) => one.sessionId !== credential.sessionId);
-    await vault.credentials.write([credential, ...others.slice(0, REMEMBERED_SIGN_OUTS)]);
-  }
-
-  function proofOf({ refreshToken, sessionId }: Credential): CredentialInput {
-    return device.usesCookie ? { cookie: true, sessionId } : { refreshToken };
-  }
-
   /** A call made while holding the lock, which a sign-out may cut short. */
   function post<Reply>(url: string, body: unknown): Promise<Reply> {
     underWay = new AbortController();
@@ -81,40 +77,9 @@ export function createSession({ clock, device, transport }: SessionDependencies)
 
   async function adopt(grant: Grant, serverUrl: string, rotation: number): Promise<string> {
     const { sessionId, refreshToken, accessToken: token, expiresIn } = grant;
-    await keep({ sessionId, serverUrl, refreshToken, rotation });
+    await vault.keep({ sessionId, serverUrl, refreshToken, rotation });
     access = { sessionId, token, rotation, usableUntil: clock.now() + expiresIn * 1000 - EXPIRY_MARGIN_MS };
-    knownRotation = rotation;
     return token;
-  }
-
-  /** Ends every session that has a credential but no profile: an offline sign-out, or tokens that outlived a reinstall. */
-  async function revokeLeftovers(): Promise<void> {
-    const leftovers = await device.exclusive(async () => {
-      const profile = await vault.profile.read();
-      const all = (await vault.credentials.read()) ?? [];
-      knownRotation = Math.min(knownRotation, all[0]?.rotation ?? Infinity);
-      return all.filter((one) => one.sessionId !== profile?.sessionId || profile.lapsed);
-    });
-    const outcomes = await Promise.allSettled(
-      leftovers.map(async (leftover) => {
-        const url = `${leftover.serverUrl}/auth/signout`;
-        const tell = (): Promise<void> => transport({ method: 'POST', url, body: proofOf(leftover) });
-        // The reply clears the cookie, so it must not cross a sign-in that sets a new one.
-        await (device.usesCookie ? device.exclusive(tell) : tell());
-        await device.exclusive(() => forget(leftover.sessionId));
-      }),
-    );
-    cancelRevokeRetry?.();
-    if (outcomes.some(({ status }) => status === 'rejected')) cancelRevokeRetry = clock.after(REVOKE_RETRY_MS, tidy);
-  }
-
-  function tidy(): void {
-    revokeLeftovers().catch(() => undefined);
-  }
-
-  async function forget(sessionId: string): Promise<void> {
-    const rest = ((await vault.credentials.read()) ?? []).filter((one) => one.sessionId !== sessionId);
-    await vault.credentials.write(rest.length ? rest : null);
   }
 
   function usable(sessionId: string, request: TokenRequest): string | null {
@@ -124,7 +89,7 @@ export function createSession({ clock, device, transport }: SessionDependencies)
 
   async function lapse(profile: Profile, reason: TokenRefusal): Promise<never> {
     await publish({ ...profile, lapsed: reason });
-    await forget(profile.sessionId);
+    await vault.forget(profile.sessionId);
     throw refused(reason);
   }
 
@@ -150,7 +115,7 @@ export function createSession({ clock, device, transport }: SessionDependencies)
     const credential = await readCredential(profile);
     if (!credential) return lapse(profile, 'unauthenticated');
 
-    if (device.usesCookie && credential.rotation > knownRotation) {
+    if (access?.sessionId === sessionId && credential.rotation > access.rotation) {
       // Another tab has just refreshed, and its token is on the way here.
       await new Promise<void>((resolve) => {
         heardFromTab = resolve;
@@ -162,7 +127,7 @@ export function createSession({ clock, device, transport }: SessionDependencies)
 
     // Stored first: if the reply is lost, only the same id can have the same answer again.
     const requestId = credential.requestId ?? device.randomId();
-    await keep({ ...credential, requestId });
+    await vault.keep({ ...credential, requestId });
     const userBefore = store.getState().user;
     let grant: Grant;
     try {
@@ -175,12 +140,6 @@ export function createSession({ clock, device, transport }: SessionDependencies)
     const { user } = store.getState();
     await publish({ ...profile, user: user?.id === grant.user.id && user !== userBefore ? user : grant.user });
     return token;
-  }
-
-  /** Callers must not take a failed refresh for a refusal of their own request. */
-  function asTemporary(error: unknown): never {
-    if (!(error instanceof ApiFailure)) throw unreachable('This device’s storage is not available.');
-    throw isTokenRefusal(error) || error.status >= 429 ? error : unreachable(error.message);
   }
 
   async function accessToken(request: TokenRequest = {}): Promise<string> {
@@ -208,7 +167,7 @@ export function createSession({ clock, device, transport }: SessionDependencies)
     } catch {
       if (store.getState().status === 'loading') show(null);
     }
-    tidy();
+    revokeLeftovers();
   }
 
   function start(): Promise<void> {
@@ -217,7 +176,6 @@ export function createSession({ clock, device, transport }: SessionDependencies)
       device.onTabNews((news) => {
         if (news.access && (news.access.sessionId !== access?.sessionId || news.access.rotation > access.rotation)) {
           access = news.access;
-          knownRotation = access.rotation;
           heardFromTab?.();
         }
         mirrorStorage().catch(() => undefined);
@@ -250,7 +208,7 @@ export function createSession({ clock, device, transport }: SessionDependencies)
         await adopt(grant, serverUrl, 0);
         await publish({ sessionId: grant.sessionId, serverUrl, user: grant.user });
       });
-      tidy();
+      revokeLeftovers();
     },
 
     async signOut() {
@@ -263,7 +221,7 @@ export function createSession({ clock, device, transport }: SessionDependencies)
         else await publish(null);
         await Promise.allSettled([...cleanups].map(async (cleanup) => cleanup(user.id)));
       });
-      tidy();
+      revokeLeftovers();
     },
 
     setUser(user) {

@@ -1,7 +1,11 @@
+import type { CredentialInput } from '@/domain/auth';
 import type { Me } from '@/domain/people';
 import type { KeyValueStore } from '../secrets.types';
 import type { Device } from './device.types';
 import type { TokenRefusal } from './transport';
+
+/** Keeps the keychain entry small. A session that falls off the list ends by disuse. */
+const REMEMBERED_SIGN_OUTS = 4;
 
 /** Who is signed in. Writing it completes a sign-in and removing it completes a sign-out; the keys follow it. */
 export interface Profile {
@@ -22,6 +26,10 @@ export interface Credential {
   rotation: number;
 }
 
+export function proofOf({ refreshToken, sessionId }: Credential): CredentialInput {
+  return refreshToken ? { refreshToken } : { cookie: true, sessionId };
+}
+
 export interface Slot<Value> {
   read(): Promise<Value | null>;
   write(value: Value | null): Promise<void>;
@@ -32,6 +40,8 @@ export interface Vault {
   serverUrl: Slot<string>;
   /** The profile's credential, and those of sessions that the server has yet to hear are over. */
   credentials: Slot<Credential[]>;
+  keep(credential: Credential): Promise<void>;
+  forget(sessionId: string): Promise<void>;
 }
 
 function slot<Value>(store: KeyValueStore, key: string, isWhole: (value: Value) => boolean): Slot<Value> {
@@ -50,9 +60,19 @@ function slot<Value>(store: KeyValueStore, key: string, isWhole: (value: Value) 
 }
 
 export function openVault({ plain, secret }: Pick<Device, 'plain' | 'secret'>): Vault {
+  const credentials = slot<Credential[]>(secret, 'session.credentials', (all) => all.every((one) => one.sessionId));
+  const allBut = async (sessionId: string): Promise<Credential[]> =>
+    ((await credentials.read()) ?? []).filter((one) => one.sessionId !== sessionId);
   return {
     profile: slot<Profile>(plain, 'session.profile', (profile) => Boolean(profile.sessionId && profile.user.id)),
     serverUrl: slot<string>(plain, 'session.server', (url) => typeof url === 'string'),
-    credentials: slot<Credential[]>(secret, 'session.credentials', (all) => all.every((one) => one.sessionId)),
+    credentials,
+    async keep(credential) {
+      await credentials.write([credential, ...(await allBut(credential.sessionId)).slice(0, REMEMBERED_SIGN_OUTS)]);
+    },
+    async forget(sessionId) {
+      const rest = await allBut(sessionId);
+      await credentials.write(rest.length > 0 ? rest : null);
+    },
   };
 }

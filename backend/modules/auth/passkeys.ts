@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { requireFreshProof } from './authenticate';
+import { liveActor, requireFreshProof } from './authenticate';
 import { passkeyMail } from './mails';
 import { logSecurityEvent } from './securityLog';
 import type { PasskeyRow } from './tables';
@@ -66,6 +66,8 @@ export const passkeyRoutes: Route[] = [
       // The challenge stands for the fresh proof, which may have run out while the authenticator was open.
       const { nonce, ...enrolment } = await checkAttestation(ctx, actor.sessionId, body.passkey);
       return ctx.write(async (tx) => {
+        // The session may have been ended, or the account deleted, while the attestation was checked.
+        await liveActor(tx.db, ctx, actor.sessionId);
         await spendChallenge(tx, nonce);
         requireRoom(await passkeysOf(tx.db, actor));
         const row = { ...enrolment, id: randomUUID(), userId: actor.id, name: body.name, createdAt: tx.now };
