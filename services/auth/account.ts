@@ -1,12 +1,12 @@
 import { api } from '@/services/api';
 import { session } from '@/services/session';
-import { transport } from './transport';
+import { requireNoContent, transport } from './transport';
 
 export async function deleteAccount(): Promise<void> {
   let deleted = false;
   try {
     await api.authorized(async (accessToken) => {
-      await transport({ method: 'DELETE', url: api.url('/me'), accessToken });
+      await transport({ method: 'DELETE', url: api.url('/me'), accessToken }).then(requireNoContent);
       deleted = true;
     });
   } catch (error) {

@@ -1,4 +1,5 @@
 import type { SessionDependencies } from './machine.types';
+import { requireNoContent } from './transport';
 import { proofOf, type Credential, type Vault } from './vault';
 
 const RETRY_MS = 15_000;
@@ -18,7 +19,9 @@ export function createRevoker({ clock, device, transport }: SessionDependencies,
 
   async function revoke(leftover: Credential): Promise<void> {
     const tell = (): Promise<void> =>
-      transport({ method: 'POST', url: `${leftover.serverUrl}/auth/signout`, body: proofOf(leftover) });
+      transport({ method: 'POST', url: `${leftover.serverUrl}/auth/signout`, body: proofOf(leftover) }).then(
+        requireNoContent,
+      );
     // The reply clears the cookie, so it must not cross a sign-in that sets a new one.
     await (device.usesCookie ? device.exclusive(tell) : tell());
     await device.exclusive(() => vault.forget(leftover.sessionId));

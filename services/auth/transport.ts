@@ -57,6 +57,11 @@ export function readReply<Reply>(status: number, text: string, retryAfter?: stri
   throw new ApiFailure({ ...error, kind: 'refused', status, retryAfterMs: Number(retryAfter) * 1000 || null });
 }
 
+/** For a call whose success lets the device destroy something. Ours answer 204, so any content is someone else's. */
+export function requireNoContent(reply: unknown): void {
+  if (reply !== undefined) throw unreachable();
+}
+
 export interface Call {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;

@@ -103,7 +103,7 @@ test(
   'through any faults, kills and clock changes, only a sign-out or a revocation ends a session, and each one does',
   async () => {
     const property = fc.asyncProperty(fc.boolean(), fc.array(move, { minLength: 2, maxLength: 8 }), play);
-    await fc.assert(property, { seed: 4, numRuns });
+    await fc.assert(property, { seed: 4, numRuns, endOnFailure: true });
   },
   60_000 + numRuns * 2000,
 );
