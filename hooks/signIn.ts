@@ -41,7 +41,8 @@ export function useRequestCode(): UseMutationResult<AwaitedCode, Error, string> 
   return useMutation({ mutationFn: requestCode });
 }
 
-export function useAwaitedCode(): AwaitedCode | null {
+/** Unset until the device's storage has been read. */
+export function useAwaitedCode(): AwaitedCode | null | undefined {
   return useStore(awaitedCodeStore).awaited;
 }
 
@@ -50,8 +51,8 @@ function everySecond(listener: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-export function useIsStillGood(code: AwaitedCode | null): boolean {
-  return useSyncExternalStore(everySecond, () => code !== null && Date.now() < code.sentAt + AUTH.codeMs);
+export function useIsStillGood(code?: AwaitedCode | null): boolean {
+  return useSyncExternalStore(everySecond, () => code != null && Date.now() < code.sentAt + AUTH.codeMs);
 }
 
 export function useSecondsToResend({ sentAt }: AwaitedCode): number {

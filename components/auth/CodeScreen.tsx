@@ -8,9 +8,10 @@ import { useAwaitedCode } from '@/hooks/signIn';
 import { AuthPage } from './AuthPage';
 import { CodeEntry } from './CodeEntry';
 
-export function CodeScreen(): ReactElement {
+export function CodeScreen(): ReactElement | null {
   const awaited = useAwaitedCode();
   const goBack = useGoBack('/auth');
+  if (awaited === undefined) return null;
   if (!awaited) return <Redirect href="/auth" />;
   return (
     <AuthPage

@@ -1,8 +1,8 @@
-/** Gives a page a built-in authenticator that verifies its user at once. */
-export async function addAuthenticator(page) {
+/** Gives a page a built-in authenticator that verifies its user at once, and gives the way to read what it holds. */
+export async function addAuthenticator(page, credentials = []) {
   const cdp = await page.context().newCDPSession(page);
   await cdp.send('WebAuthn.enable');
-  await cdp.send('WebAuthn.addVirtualAuthenticator', {
+  const { authenticatorId } = await cdp.send('WebAuthn.addVirtualAuthenticator', {
     options: {
       protocol: 'ctap2',
       transport: 'internal',
@@ -11,4 +11,6 @@ export async function addAuthenticator(page) {
       isUserVerified: true,
     },
   });
+  for (const credential of credentials) await cdp.send('WebAuthn.addCredential', { authenticatorId, credential });
+  return async () => (await cdp.send('WebAuthn.getCredentials', { authenticatorId })).credentials;
 }

@@ -1,34 +1,44 @@
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
-import { signInOptionsRecord } from '@/domain/auth';
+import { AUTH, signInOptionsRecord } from '@/domain/auth';
 import { api } from '@/services/api';
 import { device } from '@/services/auth/device';
 import { session, sessionStore } from '@/services/session';
 import { transport, unreachable } from './transport';
+import { slot } from './vault';
 
 export interface AwaitedCode {
   email: string;
   sentAt: number;
 }
 
-const { get: getItem, set: setItem, remove: removeItem } = device.plain;
-
 /** Stored, because a phone may close the app or reload the page while its user is reading the mail. */
-export const awaitedCodeStore = createStore<{ awaited: AwaitedCode | null }>()(
-  persist((): { awaited: AwaitedCode | null } => ({ awaited: null }), {
-    name: 'session.awaitedCode',
-    storage: createJSONStorage(() => ({ getItem, setItem, removeItem })),
-  }),
+const stored = slot<AwaitedCode>(
+  device.plain,
+  'session.awaitedCode',
+  ({ sentAt }) => Date.now() < sentAt + AUTH.codeMs,
 );
 
+export const awaitedCodeStore = createStore<{ awaited?: AwaitedCode | null }>(() => ({}));
+
+function setAwaited(awaited: AwaitedCode | null): void {
+  awaitedCodeStore.setState({ awaited });
+  // At worst the user asks for another code.
+  stored.write(awaited).catch(() => undefined);
+}
+
+void stored
+  .read()
+  .catch(() => null)
+  .then((read) => awaitedCodeStore.setState(({ awaited = read }) => ({ awaited })));
+
 sessionStore.subscribe(({ user }) => {
-  if (user && awaitedCodeStore.getState().awaited) awaitedCodeStore.setState({ awaited: null });
+  if (user && awaitedCodeStore.getState().awaited) setAwaited(null);
 });
 
 export async function requestCode(email: string): Promise<AwaitedCode> {
   await api.anonymous('POST', '/auth/start', { email });
   const awaited = { email, sentAt: Date.now() };
-  if (!sessionStore.getState().user) awaitedCodeStore.setState({ awaited });
+  if (!sessionStore.getState().user) setAwaited(awaited);
   return awaited;
 }
 
@@ -39,5 +49,5 @@ export async function connectTo(serverUrl: string): Promise<void> {
     throw unreachable("Can't connect to a Process Server Job server there. Check the address and your signal.");
   }
   await session.setServerUrl(serverUrl);
-  awaitedCodeStore.setState({ awaited: null });
+  setAwaited(null);
 }

@@ -44,7 +44,8 @@ export interface Vault {
   forget(sessionId: string): Promise<void>;
 }
 
-function slot<Value>(store: KeyValueStore, key: string, isWhole: (value: Value) => boolean): Slot<Value> {
+/** One JSON value under a key. What is garbled, or fails `isWhole`, reads as null. */
+export function slot<Value>(store: KeyValueStore, key: string, isWhole: (value: Value) => boolean): Slot<Value> {
   return {
     async read() {
       const text = await store.get(key);

@@ -7,6 +7,7 @@ import { startTestServer } from '../support/server';
 import { openSocket } from '../support/socket';
 import { readConfig } from '@/backend/core/config';
 import { sweepExpired } from '@/backend/modules/auth';
+import { refuseFlood } from '@/backend/modules/auth/limits';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
@@ -279,6 +280,13 @@ describe('the edges', () => {
     const code = server.mails.findLast(({ to }) => to === person.email).highlight;
     for (const secret of [code, person.token, person.refreshToken, renewed.refreshToken])
       expect(log).not.toContain(secret);
+  });
+
+  test('one client has 12,000 calls a minute without a token', async () => {
+    const callFrom = (ip) => refuseFlood({ ip } as any, {} as any);
+    for (let count = 0; count < 12_000; count++) await callFrom('192.0.2.1');
+    await expect(callFrom('192.0.2.1')).rejects.toMatchObject({ status: 429 });
+    await callFrom('192.0.2.2');
   });
 
   test('no setting gives a fixed code', async () => {
