@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import type { Passkey } from '@/domain/auth';
 import { dayIn, formatDay } from '@/domain/time';
+import { showBanner } from '@/hooks/banner';
 import {
   thisDeviceName,
   useAddPasskey,
@@ -31,6 +33,15 @@ function PasskeyCard({ passkey: { id, name, synced, createdAt, lastUsedAt } }: {
   const [asking, setAsking] = useState<'rename' | 'remove' | null>(null);
   const close = (): void => setAsking(null);
   const day = (moment: string): string => formatDay(dayIn(zone, moment));
+  function removed(): void {
+    close();
+    showBanner({
+      tone: 'success',
+      title: 'Passkey removed',
+      detail: 'If someone else had it, sign their device out too.',
+      onPress: () => router.push('/settings/devices'),
+    });
+  }
   return (
     <Card padded={false}>
       <Row
@@ -62,7 +73,7 @@ function PasskeyCard({ passkey: { id, name, synced, createdAt, lastUsedAt } }: {
         title={`Remove ${name}?`}
         message="It will no longer sign you in. Devices that are signed in stay so."
         confirmLabel="Remove"
-        onConfirm={() => removal.mutate(undefined, { onSuccess: close })}
+        onConfirm={() => removal.mutate(undefined, { onSuccess: removed })}
         onCancel={close}
       />
     </Card>

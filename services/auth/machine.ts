@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { CredentialInput, Grant } from '@/domain/auth';
+import type { Grant } from '@/domain/auth';
 import type { Access } from './device.types';
 import type { Session, SessionDependencies, SessionState, TokenRequest } from './machine.types';
 import { createRevoker } from './revoker';
@@ -34,7 +34,6 @@ export function createSession(dependencies: SessionDependencies): Session {
   let refreshing: { sessionId: string; token: Promise<string> } | undefined;
   let underWay: AbortController | undefined;
   let heardFromTab: (() => void) | undefined;
-  let cancelRevokeRetry: (() => void) | undefined;
   let keychainFailures = 0;
   let changes = 0;
 

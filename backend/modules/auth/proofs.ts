@@ -17,18 +17,20 @@ type Claimant = Pick<UserRow, 'id' | 'email' | 'active'>;
 /** A refusal is returned, so that what it counted and logged is committed. */
 type Check = (tx: Tx) => Promise<Claimant | AppError>;
 
-function findUser({ db }: Tx, by: { id: string } | { email: string }): Promise<Claimant | undefined> {
+/** Holds the row, so that a deletion or deactivation cannot miss the session that is about to open. */
+function lockUser({ db }: Tx, by: { id: string } | { email: string }): Promise<Claimant | undefined> {
   return db
-    .selectFrom('users')
-    .select(['id', 'email', 'active'])
+    .updateTable('users')
+    .set((eb) => ({ active: eb.ref('active') }))
     .where((eb) => eb.and(by))
+    .returning(['id', 'email', 'active'])
     .executeTakeFirst();
 }
 
 function codeCheck(email: string, code: string, caller: Caller): Check {
   return async (tx) => {
     const refusal = await spendCode(tx, email, code, caller.clientAddress);
-    const user = await findUser(tx, { email });
+    const user = await lockUser(tx, { email });
     if (refusal && user) await logFailure(tx, user.id, 'Wrong code', caller);
     return (
       refusal ??
@@ -65,13 +67,13 @@ async function passkeyCheck(ctx: Context, given: PasskeyAssertion, caller: Calle
       return new AppError('passkeyRefused');
     }
     await spendChallenge(tx, signed.nonce);
+    const user = await lockUser(tx, { id: stored.userId });
     const stillHeld = await tx.db
       .updateTable('passkeys')
       .set({ counter: signed.counter, lastUsedAt: tx.now })
       .where('id', '=', stored.id)
       .returning('id')
       .executeTakeFirst();
-    const user = await findUser(tx, { id: stored.userId });
     if (!stillHeld || !user) throw new AppError('passkeyRefused');
     if (email && email !== user.email) return new AppError('passkeyRefused', 'That passkey is for another account.');
     return user;
