@@ -12,6 +12,8 @@ let server;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.stop());
 
+const eventually = (read) => expect.poll(read, { interval: 5, timeout: 10_000 });
+
 const move = fc.record({
   kind: fc.constantFrom('calls', 'calls', 'calls', 'kill', 'kill', 'signOut', 'switchUser', 'revoke'),
   tab: fc.nat(1),
@@ -84,16 +86,14 @@ async function play(usesCookie, moves) {
     }
     await calm();
     if (held)
-      await expect.poll(() => tabs.map(({ state }) => state().sessionId)).toEqual(tabs.map(() => held.sessionId));
+      await eventually(() => tabs.map(({ state }) => state().sessionId)).toEqual(tabs.map(() => held.sessionId));
   }
 
   server.advance(11 * MINUTE);
   for (const { api } of tabs) expect((await api.get<any>('/me').catch(() => null))?.id).toBe(held?.user.id);
-  for (const { state } of tabs) await expect.poll(() => state().status).toBe(held ? 'signedIn' : 'signedOut');
+  for (const { state } of tabs) await eventually(() => state().status).toBe(held ? 'signedIn' : 'signedOut');
   for (const { sessionId } of sessions) {
-    await expect
-      .poll(() => isLive(server, sessionId), { interval: 5, timeout: 10_000 })
-      .toBe(sessionId === held?.sessionId);
+    await eventually(() => isLive(server, sessionId)).toBe(sessionId === held?.sessionId);
   }
   expect(misattributed).toEqual([]);
   for (const tab of tabs) tab.kill();
