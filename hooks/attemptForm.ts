@@ -34,9 +34,10 @@ export function useAttemptForm(
   served: boolean,
 ): AttemptForm {
   const queued = useQueuedAttempts(job);
+  const isSaved = (id?: string): boolean => [...job.attempts, ...queued].some((attempt) => attempt.id === id);
   const [visit, setVisit] = useState(() => {
     // The app may have been killed between storing an attempt and clearing its draft.
-    const left = [...job.attempts, ...queued].some(({ id }) => id === draft.value?.id) ? null : draft.value;
+    const left = isSaved(draft.value?.id) ? null : draft.value;
     return { left, id: left && isSameVisit(left, Date.now()) ? left.id : newCaptureId() };
   });
   const { id, left } = visit;
@@ -65,6 +66,11 @@ export function useAttemptForm(
 
   async function save(values: AttemptValues): Promise<void> {
     if (taken.current) return;
+    // Two browser tabs can open one draft.
+    if (isSaved(id)) {
+      setVisit({ id: newCaptureId(), left: null });
+      return setFailure('This form has been saved once already. Save it again only if this is another attempt.');
+    }
     taken.current = true;
     setStage('saving');
     setFailure(null);

@@ -19,6 +19,7 @@ export function RefusalQuestion({ onServed }: { onServed: (outcome: Outcome) => 
         <Choice
           label="If that is service under your court’s rules"
           hint="Left as Refused, the job stays unserved."
+          layout="list"
           options={SERVES}
           value={null}
           onChange={onServed}

@@ -1,18 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
-import { Card } from '@/components/ui/Card';
+import { PersonList } from '@/components/people/PersonList';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { JobDetail } from '@/domain/job';
 import { awaitingHandBack, canAssignTo, holdersOf } from '@/domain/jobRules';
 import type { Member } from '@/domain/team';
-import { countOf, searchWords } from '@/domain/text';
+import { countOf } from '@/domain/text';
 import { nameOf, ROLE_LABELS } from '@/domain/vocabulary';
 import { failedWith, useAssignJob } from '@/hooks/jobs';
 import { useOnline } from '@/hooks/network';
@@ -20,20 +16,15 @@ import { useMembers } from '@/hooks/people';
 import { useMe } from '@/hooks/session';
 import { ChangeFailure } from './ChangeFailure';
 
-const SEARCH_FROM = 8;
-
 export function AssignSheet({ job, onClose }: { job: JobDetail; onClose: () => void }): ReactElement {
   const me = useMe();
   const online = useOnline();
   const members = useMembers();
   const change = useAssignJob(job.id);
   const [opened] = useState(job);
-  const [search, setSearch] = useState('');
 
   const holders = holdersOf(job.history);
   const eligible = members.data?.filter((member) => member.id !== job.assigneeId && canAssignTo(me, member, holders));
-  const isSought = (member: Member): boolean =>
-    searchWords(search).every((word) => searchWords(nameOf(member)).join(' ').includes(word));
 
   function hintFor({ id, role }: Member): string {
     const late = awaitingHandBack(job.attempts, id).length;
@@ -73,31 +64,13 @@ export function AssignSheet({ job, onClose }: { job: JobDetail; onClose: () => v
           action={{ label: 'Invite someone', onPress: invite }}
         />
       )}
-      {eligible && eligible.length >= SEARCH_FROM && (
-        <Input
-          label="Find a person"
-          hideLabel
-          placeholder="Find a person"
-          icon="search"
-          value={search}
-          onChangeText={setSearch}
+      {eligible && (
+        <PersonList
+          people={eligible}
+          describe={(member) => ({ hint: hintFor(member), value: countOf(member.openJobs, 'open job') })}
+          busyId={change.isPending ? change.variables.assigneeId : undefined}
+          onChoose={assign}
         />
-      )}
-      {eligible?.some(isSought) && (
-        <Card padded={false}>
-          {eligible.filter(isSought).map((member) => (
-            <Row
-              key={member.id}
-              left={<Avatar name={nameOf(member)} size={40} round />}
-              label={nameOf(member)}
-              hint={hintFor(member)}
-              value={countOf(member.openJobs, 'open job')}
-              right={change.isPending && change.variables.assigneeId === member.id && <ActivityIndicator aria-hidden />}
-              disabled={change.isPending}
-              onPress={() => assign(member.id)}
-            />
-          ))}
-        </Card>
       )}
     </Sheet>
   );

@@ -31,7 +31,7 @@ export function JobDetailScreen(): ReactElement {
   return <WithJob title="Job">{(job) => <JobPage job={job} />}</WithJob>;
 }
 
-export function JobPage({ job }: { job: JobDetail }): ReactElement {
+function JobPage({ job }: { job: JobDetail }): ReactElement {
   const facts = useJobFacts(job);
   const zone = useTimeZone();
   const { next, beside, tools, outcomes, rest, nonServedGuard } = layOutActions(useMe(), facts, useOnline());
@@ -61,6 +61,7 @@ export function JobPage({ job }: { job: JobDetail }): ReactElement {
       >
         <JobSummary job={job} />
         <ActionTiles job={job} actions={tools} onAction={act} />
+        <AffidavitSection job={job} />
         <AttemptSection job={job}>
           <ActionRows
             actions={outcomes}
@@ -74,7 +75,6 @@ export function JobPage({ job }: { job: JobDetail }): ReactElement {
         </AttemptSection>
         <EvidenceSection job={job} />
         <ScanSection job={job} />
-        <AffidavitSection job={job} />
         <CaseSection job={job} />
         {rest.length > 0 && (
           <Section title="Manage">

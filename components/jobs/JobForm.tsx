@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import type { JobField, JobFormOutput } from '@/domain/job';
+import type { JobFormOutput } from '@/domain/job';
 import { addDays } from '@/domain/time';
 import { JOB_FIELD_LABELS } from '@/domain/timeline';
 import type { JobFormState } from '@/hooks/jobForm';
@@ -54,7 +54,9 @@ export function JobForm({
   const { value: priority, onChange: setPriority } = useController({ control, name: 'priority' }).field;
   const submit = (): void => void (saving || form.handleSubmit(onSave)());
   const line = { control, onSubmitEditing: submit, autoCorrect: false, autoCapitalize: 'words' } as const;
-  const atFault = Object.keys(errors).map((field) => JOB_FIELD_LABELS[field as JobField].toLowerCase());
+  const atFault = Object.entries(JOB_FIELD_LABELS).flatMap(([field, label]) =>
+    field in errors ? label.toLowerCase() : [],
+  );
 
   const footer = (
     <>

@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import type { Job } from '@/domain/job';
 import { clearJobFilters, useJobList, type JobList } from '@/hooks/jobList';
-import { useColumnStyle } from '@/hooks/layout';
+import { useColumnStyle, useIsWide } from '@/hooks/layout';
 import { useMe } from '@/hooks/session';
 import { useTheme } from '@/hooks/theme';
 import { useToday } from '@/hooks/today';
@@ -30,6 +30,7 @@ export function JobListScreen(): ReactElement {
   const list = useJobList();
   const today = useToday();
   const column = useColumnStyle();
+  const wide = useIsWide();
   const { colors } = useTheme();
   const selectedId = /^\/jobs\/([^/]+)/.exec(usePathname())?.[1];
   const [pulling, setPulling] = useState(false);
@@ -48,8 +49,9 @@ export function JobListScreen(): ReactElement {
     void list.refresh().finally(() => setPulling(false));
   }
 
-  const tools = (
-    <View style={styles.stack}>
+  // A phone needs the room, so there the tools scroll away with the list.
+  const tools = (list.jobs.length > 0 || list.filtered) && (
+    <View style={[styles.stack, wide && styles.fixed]}>
       <JobFilterBar>
         <LocateMeButton />
         {canCreate && <IconButton {...CREATE} variant="primary" />}
@@ -65,6 +67,7 @@ export function JobListScreen(): ReactElement {
   );
   return (
     <Screen scroll={false} header={<Header title="Jobs" actions={<NotificationsButton />} />}>
+      {wide && tools}
       <FlatList
         testID="job-list"
         data={list.jobs}
@@ -74,9 +77,9 @@ export function JobListScreen(): ReactElement {
         onEndReached={list.loadMore}
         onEndReachedThreshold={3}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[column, styles.stack]}
+        contentContainerStyle={[column, styles.stack, wide && tools && styles.underTools]}
         refreshControl={<RefreshControl refreshing={pulling} onRefresh={pull} tintColor={colors.muted} />}
-        ListHeaderComponent={list.jobs.length > 0 || list.filtered ? tools : null}
+        ListHeaderComponent={(!wide && tools) || null}
         ListEmptyComponent={<NoJobs list={list} canCreate={canCreate} />}
         ListFooterComponent={
           list.hasMore ? (
@@ -110,4 +113,8 @@ function NoJobs({ list, canCreate }: { list: JobList; canCreate: boolean }): Rea
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: space.md } });
+const styles = StyleSheet.create({
+  stack: { gap: space.md },
+  fixed: { padding: space.gutter, paddingBottom: space.sm },
+  underTools: { paddingTop: space.xs },
+});

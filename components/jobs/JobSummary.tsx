@@ -18,6 +18,9 @@ const PIN_WORDS: Record<PinPrecision, string> = {
   city: 'Approximate pin (town)',
 };
 
+/** A longer name may be cut short in the header. */
+const FITS_HEADER = 16;
+
 /** What a server needs on the way to the door. */
 export function JobSummary({ job }: { job: JobDetail }): ReactElement {
   const today = useToday();
@@ -28,6 +31,9 @@ export function JobSummary({ job }: { job: JobDetail }): ReactElement {
       <View testID="job-status" style={styles.chips}>
         <JobChips job={job} today={today} />
       </View>
+      {job.recipientName.length > FITS_HEADER && (
+        <Fact label="Recipient" icon="id-card-outline" value={job.recipientName} />
+      )}
       <Fact label="Service address" icon="location-outline" value={job.address}>
         <Text variant="meta" color={job.pinPrecision ? 'muted' : 'warning'}>
           {job.pinPrecision ? PIN_WORDS[job.pinPrecision] : 'No pin'}

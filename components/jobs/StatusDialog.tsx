@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import type { JobDetail } from '@/domain/job';
 import { nonServedWarning, type JobFacts } from '@/domain/jobRules';
 import { failedWith, useStatusAction } from '@/hooks/jobs';
-import { useGoBack } from '@/hooks/layout';
 import { useTimeZone } from '@/hooks/today';
 import { ACTION_LOOK } from './actionLook';
 import { ReasonDialog } from './ReasonDialog';
@@ -36,7 +36,6 @@ interface Props {
 
 export function StatusDialog({ job, facts, action, onClose }: Props): ReactElement {
   const change = useStatusAction(job.id);
-  const leaveJob = useGoBack('/');
   const warning = nonServedWarning(facts.attempts, useTimeZone());
   const [opened] = useState(job);
   const { label, icon, tone } = ACTION_LOOK[action];
@@ -47,7 +46,7 @@ export function StatusDialog({ job, facts, action, onClose }: Props): ReactEleme
     change.mutateAsync({ action, reason, seen }).then(
       () => {
         onClose();
-        if (action === 'decline') leaveJob();
+        if (action === 'decline') router.dismissTo('/');
       },
       () => undefined,
     );
