@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
 import { jobForm, type JobFormOutput } from '@/domain/job';
 import type { JobValues } from '@/utils/jobForm';
@@ -10,7 +10,9 @@ export type JobFormState = UseFormReturn<JobValues, unknown, JobFormOutput>;
 export function useJobForm(defaultValues: JobValues, onChange: (values: JobValues) => void): JobFormState {
   const resolver = zodResolver(jobForm) as Resolver<JobValues, unknown, JobFormOutput>;
   const form = useForm({ resolver, defaultValues });
-  const report = useEffectEvent(onChange);
-  useEffect(() => form.subscribe({ formState: { values: true }, callback: ({ values }) => report(values) }), [form]);
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => onChange(values) }),
+    [form, onChange],
+  );
   return form;
 }

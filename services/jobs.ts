@@ -14,7 +14,7 @@ export const jobKeys = {
   detail: (id: string): string[] => ['jobs', 'detail', id],
 };
 
-type JobPages = InfiniteData<Page<Job>>;
+export type JobPages = InfiniteData<Page<Job>>;
 type ListQuery = InfiniteQueryObserverOptions<Page<Job>, Error, JobPages, unknown[], string>;
 
 /** The first page is short, to show soon. The rest are long, because a refetch reads every page that was loaded. */

@@ -18,12 +18,11 @@ export const isSameVisit = (draft: AttemptDraft, now: number): boolean =>
 
 /** Leaves out what was typed into fields that the chosen outcome, or a photo, has since hidden. */
 export function shownValues(values: AttemptValues, hasPhoto: boolean): AttemptValues {
-  const { personServed, capacity, substituteDescription, noPhotoReason, ...always } = values;
   const served = SERVED_OUTCOMES.includes(values.outcome);
   return {
-    ...always,
-    ...(served && { substituteDescription }),
-    ...(served && values.outcome !== 'posted' && { personServed, capacity }),
-    ...(!hasPhoto && { noPhotoReason }),
+    ...values,
+    ...(!served && { substituteDescription: undefined }),
+    ...((!served || values.outcome === 'posted') && { personServed: undefined, capacity: undefined }),
+    ...(hasPhoto && { noPhotoReason: undefined }),
   };
 }

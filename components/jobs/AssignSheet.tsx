@@ -9,7 +9,7 @@ import type { JobDetail } from '@/domain/job';
 import { awaitingHandBack, canAssignTo, holdersOf } from '@/domain/jobRules';
 import type { Member } from '@/domain/team';
 import { countOf } from '@/domain/text';
-import { nameOf, ROLE_LABELS } from '@/domain/vocabulary';
+import { ROLE_LABELS } from '@/domain/vocabulary';
 import { failedWith, useAssignJob } from '@/hooks/jobs';
 import { useOnline } from '@/hooks/network';
 import { useMembers } from '@/hooks/people';
