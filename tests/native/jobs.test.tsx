@@ -134,13 +134,22 @@ test('a draft never doubles a saved attempt, and one left from another visit get
   expect(screen.getByLabelText('Other')).not.toBeChecked();
   await press('Back');
 
+  const elsewhere = attemptFields();
+  await openWithDraft(elsewhere.id, Date.now());
+  await world.firm.server.post(`/jobs/${job.id}/attempts`, elsewhere);
+  await screen.findByText('Attempt 2', { includeHiddenElements: true });
+  await press('Save attempt');
+  await screen.findByText(/saved once already/);
+  await press('Back');
+
   await openWithDraft(oldId, Date.now() - 86_400_000);
   const save = screen.getByLabelText('Save attempt');
   fireEvent.press(save);
   fireEvent.press(save);
-  await screen.findByText('Attempt 2');
+  await screen.findByText('Attempt 3');
   expect((await read(job)).attempts).toMatchObject([
     sent,
+    elsewhere,
     { id: expect.not.stringMatching(oldId), notes: 'Left over' },
   ]);
 });
@@ -157,4 +166,19 @@ test('a decline chosen before someone else’s edit is refused once, and keeps i
   confirm();
   await until(() => app.pathname() === '/');
   expect((await read(job)).history.at(-1).event).toMatchObject({ to: 'Unassigned', reason: 'Too far' });
+});
+
+test('a dispatcher reopens a job only with a reason, and cancels it after a question', async () => {
+  const job = await jobAt(world.firm, 'completed');
+  await openAs(world.firm.dispatcher, `/jobs/${job.id}`);
+  await tap('Reopen');
+  await press('Reopen');
+  await screen.findByText('Reason is required.');
+  await type('Reason', 'Misspelt name');
+  await press('Reopen');
+  await showsChip('Served');
+  await tap('Cancel job');
+  await press('Cancel job');
+  await showsChip('Cancelled');
+  expect(screen.getByText('Reason: Misspelt name')).toBeOnTheScreen();
 });
