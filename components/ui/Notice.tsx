@@ -48,8 +48,8 @@ export function Notice({ tone = 'accent', title, message, icon, action, children
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles((t) => ({
   notice: { flexDirection: 'row', gap: space.md, padding: space.md, borderWidth: 1, borderRadius: radius.button },
   words: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-start', marginTop: space.sm },
+  action: { alignSelf: 'flex-start', marginTop: space.sm, backgroundColor: t.colors.card },
 }));
