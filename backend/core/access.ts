@@ -4,6 +4,7 @@ import type { IncomingMessage } from 'node:http';
 import type { Config } from './config';
 import type { Actor, Member } from './context';
 import { AppError } from './errors';
+import { prepared } from './prepared';
 import type { Database, Db, JobRow } from './schema';
 
 export type Access = 'public' | 'signedIn' | 'member' | 'dispatcher';
@@ -42,19 +43,23 @@ export function requireVisible<Job extends Placement>(viewer: Viewer, job: Job |
   return job;
 }
 
+const jobById = prepared<{ id: string }>()((db, { id }) => db.selectFrom('jobs').selectAll().where('id', '=', id));
+
 export async function visibleJob(db: Db, viewer: Viewer, id: string): Promise<JobRow> {
-  return requireVisible(viewer, await db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirst());
+  return requireVisible(viewer, (await jobById(db, { id }))[0]);
 }
 
-export async function dispatchersOf(db: Db, orgId: string): Promise<string[]> {
-  const rows = await db
+const activeDispatchers = prepared<{ orgId: string }>()((db, { orgId }) =>
+  db
     .selectFrom('users')
     .select('id')
     .where('orgId', '=', orgId)
     .where('role', '=', 'dispatcher')
-    .where('active', '=', 1)
-    .execute();
-  return rows.map(({ id }) => id);
+    .where('active', '=', 1),
+);
+
+export async function dispatchersOf(db: Db, orgId: string): Promise<string[]> {
+  return (await activeDispatchers(db, { orgId })).map(({ id }) => id);
 }
 
 /** The assignee, and a sub-server's parent. */

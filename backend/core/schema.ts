@@ -87,7 +87,7 @@ export interface Database {
   sessions: SessionsTable;
   files: StoredFile;
   jobs: JobRow;
-  jobTerms: { orgId: string; term: string; jobId: string };
+  jobTerms: { orgId: string; term: string; sortKey: string };
   jobHistory: {
     jobId: string;
     seq: number;

@@ -87,6 +87,8 @@ export function openSqlite(dataDir: string): DatabaseHandle {
   sqlite.pragma('foreign_keys = ON');
   // A deleted account's name must not linger in free pages.
   sqlite.pragma('secure_delete = ON');
+  // Otherwise each write's savepoint spills its journal into a temporary file.
+  sqlite.pragma('temp_store = MEMORY');
 
   const db = withKysely(sqlite);
   const transact = groupCommits(sqlite, db);
@@ -104,10 +106,16 @@ export function openSqlite(dataDir: string): DatabaseHandle {
       }
     },
     async tableNames(within) {
-      const query = sql<{ name: string }>`select name from sqlite_master where type = 'table' and name not like 'sqlite_%' order by rowid`;
+      const query = sql<{
+        name: string;
+      }>`select name from sqlite_master where type = 'table' and name not like 'sqlite_%' order by rowid`;
       return (await query.execute(within)).rows.map(({ name }) => name);
     },
-    rowsOf: (within, table) => within.selectFrom(table as keyof Database).selectAll().stream(),
+    rowsOf: (within, table) =>
+      within
+        .selectFrom(table as keyof Database)
+        .selectAll()
+        .stream(),
     openBus: async () => createLocalBus(),
     close: () => db.destroy(),
   };

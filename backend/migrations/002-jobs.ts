@@ -64,8 +64,8 @@ export const up: Migration = async (tools) => {
     .createTable('jobTerms')
     .addColumn('orgId', 'text', required)
     .addColumn('term', orderedText, required)
-    .addColumn('jobId', 'text', required)
-    .addPrimaryKeyConstraint('jobTermsKey', ['orgId', 'term', 'jobId'])
+    .addColumn('sortKey', orderedText, required)
+    .addPrimaryKeyConstraint('jobTermsKey', ['orgId', 'term', 'sortKey'])
     .modifyEnd(storedInKeyOrder)
     .execute();
 

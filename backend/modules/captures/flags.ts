@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { prepared } from '@/backend/core/prepared';
 import type { Db } from '@/backend/core/schema';
 import type { ParsedCapture } from '@/domain/capture';
 import { distanceM, pointOf } from '@/domain/geo';
@@ -17,21 +19,24 @@ function isImplausibleTravel(a: Sighting, b: Sighting): boolean {
   return leastDistanceM > (Math.abs(Date.parse(a.at) - Date.parse(b.at)) / 1000) * FASTEST_TRAVEL_M_PER_S;
 }
 
-/** Compares with the person's captures just before and just after, since a queue can deliver old ones late. */
-async function travelledImplausibly(db: Db, userId: string, here: Sighting): Promise<boolean> {
+/** The person's captures just before and just after a moment, since a queue can deliver old ones late. */
+const neighboursOf = prepared<{ userId: string; at: string }>()((db, { userId, at }) => {
   const located = db
     .selectFrom('captures')
     .select('statement')
     .where('byUserId', '=', userId)
     .where('located', '=', 1)
-    .limit(1);
-  const { before, after } = await db
-    .selectNoFrom([
-      located.where('at', '<=', here.at).orderBy('at', 'desc').as('before'),
-      located.where('at', '>', here.at).orderBy('at').as('after'),
-    ])
-    .executeTakeFirstOrThrow();
-  return [before, after].some(
+    // SQLite plans a query afresh at each run if its limit is bound.
+    .limit(sql.lit(1));
+  return db.selectNoFrom([
+    located.where('at', '<=', at).orderBy('at', 'desc').as('before'),
+    located.where('at', '>', at).orderBy('at').as('after'),
+  ]);
+});
+
+async function travelledImplausibly(db: Db, userId: string, here: Sighting): Promise<boolean> {
+  const [neighbours] = await neighboursOf(db, { userId, at: here.at });
+  return Object.values(neighbours!).some(
     (statement) => statement && isImplausibleTravel(here, JSON.parse(statement) as Statement),
   );
 }

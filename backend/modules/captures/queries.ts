@@ -1,4 +1,5 @@
 import type { SelectQueryBuilder } from 'kysely';
+import { prepared } from '@/backend/core/prepared';
 import type { CaptureRow, Database, Db } from '@/backend/core/schema';
 import type { Attempt, CaptureRecords, Evidence, LocationRecord, Scan } from '@/domain/captureRecords';
 import type { FileType } from '@/domain/limits';
@@ -123,13 +124,20 @@ export function toRecord<Kind extends CaptureKind>(kind: Kind, row: NamedCapture
   return Object.assign(toLocationRecord(row, said as Statement), details) as CaptureRecords[Kind];
 }
 
+const captureById = prepared<{ kind: CaptureKind; id: string }>()((db, { kind, id }) =>
+  namedCaptures(db).where('captures.id', '=', id).where('kind', '=', kind),
+);
+const capturesOfJob = prepared<{ jobId: string }>()((db, { jobId }) =>
+  namedCaptures(db).where('jobId', '=', jobId).orderBy('at').orderBy('seq'),
+);
+
 /** The caller checks that the capture's job is visible. */
 export async function findCapture<Kind extends CaptureKind>(
   db: Db,
   kind: Kind,
   id: string,
 ): Promise<CaptureRecords[Kind] | undefined> {
-  const row = await namedCaptures(db).where('captures.id', '=', id).where('kind', '=', kind).executeTakeFirst();
+  const [row] = await captureById(db, { kind, id });
   return row && toRecord(kind, row);
 }
 
@@ -138,7 +146,7 @@ export async function listCaptures(
   db: Db,
   jobId: string,
 ): Promise<{ attempts: Attempt[]; scans: Scan[]; evidence: Evidence[] }> {
-  const rows = await namedCaptures(db).where('jobId', '=', jobId).orderBy('at').orderBy('seq').execute();
+  const rows = await capturesOfJob(db, { jobId });
   const allOf = <Kind extends CaptureKind>(kind: Kind): CaptureRecords[Kind][] =>
     rows.filter((row) => row.kind === kind).map((row) => toRecord(kind, row));
   return { attempts: allOf('attempt'), scans: allOf('scan'), evidence: allOf('evidence') };

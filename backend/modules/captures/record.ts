@@ -9,6 +9,7 @@ import { canSeeJob, dispatchersOf, noSuchJob } from '@/backend/core/access';
 import type { Member, Tx } from '@/backend/core/context';
 import { sha256 } from '@/backend/core/crypto';
 import { AppError } from '@/backend/core/errors';
+import { prepared } from '@/backend/core/prepared';
 import { bit, type CaptureRow, type Db, type JobRow } from '@/backend/core/schema';
 import { canonicalJson } from '@/domain/canonical';
 import type { ParsedCapture } from '@/domain/capture';
@@ -20,6 +21,11 @@ import { captureStatement } from '@/domain/signing';
 import type { CaptureKind } from '@/domain/vocabulary';
 
 const ACTIONS: Record<CaptureKind, JobAction> = { attempt: 'logAttempt', scan: 'scan', evidence: 'addEvidence' };
+
+const statementOf = prepared<{ id: string }>()((db, { id }) =>
+  db.selectFrom('captures').select('statement').where('id', '=', id),
+);
+const insertCapture = prepared<CaptureRow>()((db, row) => db.insertInto('captures').values(row));
 
 /** Throws unless the actor may add this kind of capture to the job, now or as a late arrival. */
 export async function admitCapture(
@@ -67,7 +73,7 @@ export async function recordCapture<Kind extends CaptureKind>(
   const read = async (): Promise<CaptureRecords[Kind]> => (await findCapture(tx.db, kind, id))!;
 
   const locked = await lockJob(tx, actor.orgId, jobId);
-  const earlier = await tx.db.selectFrom('captures').select('statement').where('id', '=', id).executeTakeFirst();
+  const [earlier] = await statementOf(tx.db, { id });
   if (earlier?.statement === statement) return { record: await read(), created: false };
 
   const { job, late } = await admitCapture(tx.db, actor, kind, locked);
@@ -102,7 +108,7 @@ export async function recordCapture<Kind extends CaptureKind>(
     withdrawnAt: null,
     withdrawnReason: null,
   };
-  await tx.db.insertInto('captures').values(row).execute();
+  await insertCapture(tx.db, row);
 
   const digest = sha256(canonicalJson(receiptOf(row)));
   const countersignature = tx.ctx.keys.sign(countersignedText(digest, job.historyHead));

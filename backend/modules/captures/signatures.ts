@@ -1,7 +1,12 @@
 import type { Member, Tx } from '@/backend/core/context';
 import { fingerprintOf, verifyText } from '@/backend/core/crypto';
 import { AppError } from '@/backend/core/errors';
+import { prepared } from '@/backend/core/prepared';
 import type { Envelope } from '@/domain/capture';
+
+const holderOf = prepared<{ id: string }>()((db, { id }) =>
+  db.selectFrom('deviceKeys').select('userId').where('id', '=', id),
+);
 
 /** Gives the id of the device key that signed a statement, or null. A key is bound to whoever first proves to hold it. */
 export async function verifiedDevice(
@@ -12,7 +17,7 @@ export async function verifiedDevice(
 ): Promise<string | null> {
   if (!publicKey || !signature) return null;
   const id = fingerprintOf(publicKey);
-  const known = await tx.db.selectFrom('deviceKeys').select('userId').where('id', '=', id).executeTakeFirst();
+  const [known] = await holderOf(tx.db, { id });
   if (known && known.userId !== actor.id) throw new AppError('wrongSigner');
   if (!verifyText(publicKey, statement, signature)) return null;
   if (!known) {

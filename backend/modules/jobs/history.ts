@@ -4,21 +4,33 @@ import { indexTerms } from './search';
 import { crewOf, requireVisible, viewersOf } from '@/backend/core/access';
 import type { Member, Tx } from '@/backend/core/context';
 import { sha256 } from '@/backend/core/crypto';
-import { bit, type Db, type JobRow } from '@/backend/core/schema';
+import { prepared } from '@/backend/core/prepared';
+import { bit, type Database, type Db, type JobRow } from '@/backend/core/schema';
 import { canonicalJson } from '@/domain/canonical';
 import { historyLink, type HistoryEntry, type HistoryEvent } from '@/domain/history';
 import { searchTextOf } from '@/domain/jobSearch';
 import type { Status } from '@/domain/vocabulary';
 
-/** An update that changes nothing is a row lock on both databases. Take it before reading anything else of the job. */
-export function lockJob(tx: Tx, orgId: string, id: string): Promise<JobRow | undefined> {
-  return tx.db
+/** An update that changes nothing is a row lock on both databases. */
+const touchJob = prepared<{ orgId: string; id: string }>()((db, { orgId, id }) =>
+  db
     .updateTable('jobs')
     .set((eb) => ({ historySeq: eb.ref('historySeq') }))
     .where('id', '=', id)
     .where('orgId', '=', orgId)
-    .returningAll()
-    .executeTakeFirst();
+    .returningAll(),
+);
+const updateJob = prepared<Partial<JobRow> & { id: string }>()((db, { id, ...changes }) =>
+  db.updateTable('jobs').set(changes).where('id', '=', id),
+);
+const insertEntry = prepared<Database['jobHistory']>()((db, entry) => db.insertInto('jobHistory').values(entry));
+const entriesOf = prepared<{ jobId: string }>()((db, { jobId }) =>
+  db.selectFrom('jobHistory').selectAll().where('jobId', '=', jobId).orderBy('seq'),
+);
+
+/** Take it before reading anything else of the job. */
+export async function lockJob(tx: Tx, orgId: string, id: string): Promise<JobRow | undefined> {
+  return (await touchJob(tx.db, { orgId, id }))[0];
 }
 
 export async function lockVisibleJob(tx: Tx, actor: Member, id: string): Promise<JobRow> {
@@ -107,14 +119,14 @@ export async function recordEvents(tx: Tx, job: JobRow, byUserId: string, events
   Object.assign(changes, { historySeq, historyHead, updatedAt: tx.now });
   const next = { ...job, ...changes };
 
-  await tx.db.insertInto('jobHistory').values(entries).execute();
-  await tx.db.updateTable('jobs').set(changes).where('id', '=', job.id).execute();
-  if (next.searchText !== job.searchText) await indexTerms(tx.db, next, job.searchText);
+  for (const entry of entries) await insertEntry(tx.db, entry);
+  await updateJob(tx.db, { ...changes, id: job.id });
+  if (next.searchText !== job.searchText || next.sortKey !== job.sortKey) await indexTerms(tx.db, next, job);
   tx.send([...(await viewersOf(tx.db, next)), ...crewOf(job)], 'job.updated', { id: job.id, version: next.version });
   return next;
 }
 
 export async function readHistory(db: Db, jobId: string): Promise<HistoryEntry[]> {
-  const rows = await db.selectFrom('jobHistory').selectAll().where('jobId', '=', jobId).orderBy('seq').execute();
+  const rows = await entriesOf(db, { jobId });
   return rows.map((row) => ({ ...row, event: JSON.parse(row.event) as HistoryEvent }));
 }

@@ -51,7 +51,7 @@ async function filteredJobs(
     if (words.length === 0) return jobs.where((eb) => eb.lit(false));
     for (const word of words) jobs = jobs.where('searchText', 'like', `% ${word}%`);
     const matches = await rarestMatches(db, actor.orgId, words);
-    if (matches) jobs = jobs.where('jobs.id', 'in', matches);
+    if (matches) jobs = jobs.where('jobs.sortKey', 'in', matches);
   }
   return jobs;
 }

@@ -7,23 +7,23 @@ const COMMON_FROM = 1000;
 
 const termsIn = (searchText: string): string[] => searchText.split(' ').slice(1);
 
-export async function indexTerms(db: Db, { id: jobId, orgId, searchText }: JobRow, previousText = ''): Promise<void> {
-  if (previousText) {
+export async function indexTerms(db: Db, { orgId, sortKey, searchText }: JobRow, before?: JobRow): Promise<void> {
+  if (before?.searchText) {
     await db
       .deleteFrom('jobTerms')
       .where('orgId', '=', orgId)
-      .where('term', 'in', termsIn(previousText))
-      .where('jobId', '=', jobId)
+      .where('term', 'in', termsIn(before.searchText))
+      .where('sortKey', '=', before.sortKey)
       .execute();
   }
   if (searchText)
     await db
       .insertInto('jobTerms')
-      .values(termsIn(searchText).map((term) => ({ orgId, term, jobId })))
+      .values(termsIn(searchText).map((term) => ({ orgId, term, sortKey })))
       .execute();
 }
 
-type JobIds = SelectQueryBuilder<Database, 'jobTerms', { jobId: string }>;
+type JobIds = SelectQueryBuilder<Database, 'jobTerms', { sortKey: string }>;
 
 /** The jobs that hold the rarest of these words, or null when all of them are common. */
 export async function rarestMatches(db: Db, orgId: string, words: string[]): Promise<JobIds | null> {
@@ -32,7 +32,7 @@ export async function rarestMatches(db: Db, orgId: string, words: string[]): Pro
   for (const word of words) {
     const matches = db
       .selectFrom('jobTerms')
-      .select('jobId')
+      .select('jobTerms.sortKey')
       .where('jobTerms.orgId', '=', orgId)
       .where('term', '>=', word)
       .where('term', '<', `${word}\u{10ffff}`);
