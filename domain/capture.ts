@@ -25,7 +25,7 @@ const position = z.object({
   noLocationCause: z.enum(NO_LOCATION_CAUSES).nullish(),
   noLocationNote: orNull(paragraph('Explanation', 1000)),
 });
-export type Position = z.input<typeof position>;
+export type Position = Partial<z.input<typeof position>>;
 
 /** `at` and `timeZone` are the device's own, at the moment of capture. */
 const frozen = position.extend({ id: uuid.optional(), at: instant('Time'), timeZone: orNull(line('Time zone', 64)) });

@@ -13,7 +13,7 @@ export type CapturedJob = Pick<Job, 'id' | 'recipientName' | 'caseNumber'>;
 export type NewCapture = {
   [Kind in CaptureKind]: { kind: Kind; content: Omit<CaptureContent<Kind>, 'sha256'> };
 }[CaptureKind] &
-  Pick<NewEntry, 'file' | 'dependsOn'> & {
+  Pick<NewEntry, 'file'> & {
     id?: string;
     /** From an earlier `mark`; by default, now. */
     moment?: Moment;
@@ -32,12 +32,12 @@ const heldBack = new Map<string, { locator: Locator; position: Promise<Position>
 export const newCaptureId = (): string => randomUUID();
 
 export async function saveCapture(locator: Locator, job: CapturedJob, capture: NewCapture): Promise<SavedCapture> {
-  const { kind, content, file, dependsOn, hold = false, id = newCaptureId() } = capture;
+  const { kind, content, file, hold = false, id = newCaptureId() } = capture;
   const { at, position, settled } = capture.moment ?? locator.mark(kind === 'attempt' ? 'form' : 'shot');
   const input = { ...content, ...position, id, at, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone };
   const sealedNow = position !== null && !hold;
   const jobLabel = [job.recipientName, job.caseNumber].filter(Boolean).join(' · ');
-  await outbox.add({ kind, jobId: job.id, jobLabel, input, file, dependsOn, sealed: sealedNow } as NewEntry);
+  await outbox.add({ kind, jobId: job.id, jobLabel, input, file, sealed: sealedNow } as NewEntry);
   if (sealedNow) return { id, sealed: Promise.resolve() };
 
   // The item is stored either way: one that could not be written to is sealed at the next launch.

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { ChangeFailure } from '@/components/jobs/ChangeFailure';
+import { NotOffered } from '@/components/jobs/NotOffered';
 import { WithJob } from '@/components/jobs/WithJob';
 import { MapView, type MapHandle, type MapPin } from '@/components/map/MapView';
 import { Button } from '@/components/ui/Button';
 import { Choice, type Option } from '@/components/ui/Choice';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Fact } from '@/components/ui/Fact';
 import { FormField } from '@/components/ui/FormField';
 import { Header } from '@/components/ui/Header';
@@ -73,15 +74,11 @@ function PinForm({ job }: { job: JobDetail }): ReactElement {
   const header = <Header title="Place pin" subtitle={job.recipientName} tone="map" back={`/jobs/${job.id}`} />;
   if (refusal) {
     const message = 'A dispatcher or the assignee can place the pin, while the job is open.';
-    return (
-      <Screen header={header}>
-        <EmptyState icon="pin" tone="map" title="This pin stays put" message={message} />
-      </Screen>
-    );
+    return <NotOffered title="Place pin" job={job} message={message} />;
   }
   const footer = (
     <>
-      {place.error && <Notice tone="danger" title={place.error.message} message="Check the pin, then save again." />}
+      <ChangeFailure error={place.error} />
       <Button
         label={online ? 'Save pin' : 'Connect to save'}
         icon="pin"
