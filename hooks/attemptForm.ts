@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
 import { attemptContent } from '@/domain/capture';
@@ -49,7 +49,7 @@ export function useAttemptForm(
 
   const outcome = left?.values.outcome;
   const form = useForm<AttemptValues>({
-    resolver: zodResolver(attemptContent) as Resolver<AttemptValues>,
+    resolver: standardSchemaResolver(attemptContent) as Resolver<AttemptValues>,
     defaultValues: {
       ...left?.values,
       outcome: served && !SERVED_OUTCOMES.includes(outcome!) ? 'servedPersonally' : outcome,

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
@@ -22,7 +22,7 @@ const MAILING = ['mailedOn', 'mailedBy', 'mailedTo'] as const;
 export function DetailsSheet({ draft: { jobId, facts }, visible, onClose }: Props): ReactElement {
   const save = useSaveDetails(jobId);
   const { control, handleSubmit, reset, setValue } = useForm({
-    resolver: zodResolver(affidavitDetails),
+    resolver: standardSchemaResolver(affidavitDetails),
     values: statedDetails(facts),
     resetOptions: { keepDirtyValues: true },
   });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -21,7 +21,7 @@ export function EmailForm(): ReactElement {
   const request = useRequestCode();
   const passkey = useProof('signIn');
   const { control, handleSubmit, getValues } = useForm({
-    resolver: zodResolver(startInput),
+    resolver: standardSchemaResolver(startInput),
     defaultValues: { email: awaited?.email ?? lapsed?.user.email ?? '' },
   });
   const failure = request.error ?? passkey.error;

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function PasskeyNameDialog({ name, action, onClose, ...dialog }: Props): ReactElement {
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(passkeyNameInput), values: { name } });
+  const { control, handleSubmit } = useForm({ resolver: standardSchemaResolver(passkeyNameInput), values: { name } });
   const submit = handleSubmit((typed) => action.mutate(typed.name, { onSuccess: (passkey) => passkey && onClose() }));
   return (
     <ActionDialog {...dialog} action={action} icon="finger-print" onConfirm={submit} onCancel={onClose}>

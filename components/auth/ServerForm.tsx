@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
@@ -19,7 +19,7 @@ export function ServerForm({ current, invited, onDone }: Props): ReactElement {
   // Shown as the origin that would be used: "https://yourfirm.com@elsewhere.com" must not pass for the firm's.
   const offered = invited && (serverForm(true).safeParse({ address: invited }).data?.address ?? '');
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(serverForm(__DEV__)),
+    resolver: standardSchemaResolver(serverForm(__DEV__)),
     defaultValues: { address: offered ?? current },
   });
   const connect = handleSubmit(({ address }) =>

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ComponentProps, ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Dialog } from '@/components/ui/Dialog';
@@ -15,7 +15,7 @@ interface Props extends Omit<ComponentProps<typeof Dialog>, 'visible' | 'onConfi
 /** Asks before a step that goes on the job's record, with the reason that goes with it. */
 export function ReasonDialog({ reason, error, onConfirm, children, ...dialog }: Props): ReactElement {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(reasonForms[reason]),
+    resolver: standardSchemaResolver(reasonForms[reason]),
     defaultValues: { reason: '' },
   });
   const submit = (): void => void handleSubmit((values) => dialog.loading || onConfirm(values.reason))();

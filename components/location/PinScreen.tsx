@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useRef, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ChangeFailure } from '@/components/jobs/ChangeFailure';
@@ -62,7 +62,7 @@ function PinForm({ job }: { job: JobDetail }): ReactElement {
   const map = useRef<MapHandle>(null);
   const [present, exact] = [pointOf(job), exactPinOf(job)];
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(pinForm),
+    resolver: standardSchemaResolver(pinForm),
     defaultValues: { point: exact ? formatPoint(exact) : '' },
   });
   const typed = useWatch({ control, name: 'point' });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
@@ -24,7 +24,7 @@ const US_ZONES = Object.entries({
 export function FoundingForm(): ReactElement {
   const found = useFoundOrganization();
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(organizationForm),
+    resolver: standardSchemaResolver(organizationForm),
     defaultValues: { displayName: '', name: '', timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
   });
   const zone = useWatch({ control, name: 'timeZone' });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
@@ -26,7 +26,7 @@ export function InviteSheet({ members, visible, onClose }: Props): ReactElement 
     parentServerId: null,
   });
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(addressForm),
+    resolver: standardSchemaResolver(addressForm),
     defaultValues: { email: '' },
   });
   const onSuccess = (): void => {

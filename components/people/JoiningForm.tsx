@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
@@ -17,7 +17,10 @@ export function JoiningForm({ invites }: { invites: Invite[] }): ReactElement {
   const accept = useAcceptInvite();
   const [chosenId, setChosenId] = useState(invites[0]!.id);
   const chosen = invites.find(({ id }) => id === chosenId) ?? invites[0]!;
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(nameForm), defaultValues: { displayName: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: standardSchemaResolver(nameForm),
+    defaultValues: { displayName: '' },
+  });
   const submit = handleSubmit((name) => accept.mutate({ id: chosen.id, ...name }));
   const options = invites.map(({ id, orgName, role }) => ({
     value: id,

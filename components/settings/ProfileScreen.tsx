@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type * as z from 'zod';
@@ -26,7 +26,7 @@ function ProfileForm({ draft, header }: { draft: Draft<Values>; header: ReactEle
   const update = useUpdateMe();
   const goBack = useGoBack('/settings');
   const { control, handleSubmit, subscribe } = useForm({
-    resolver: zodResolver(profileForm),
+    resolver: standardSchemaResolver(profileForm),
     defaultValues: draft.value ?? { displayName, legalName, address, licence },
   });
   useEffect(
