@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Picture } from '@/components/evidence/Picture';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { useQueuedFileUri } from '@/hooks/queue';
@@ -18,7 +18,11 @@ function iconOf({ kind, file }: OutboxEntry): IconName {
 export function ItemPicture({ entry }: { entry: OutboxEntry }): ReactElement {
   const uri = useQueuedFileUri(entry.file?.mimeType.startsWith('image/') ? entry : null);
   if (!uri) return <IconTile icon={iconOf(entry)} tone={TONES[entry.state]} size={SIZE} />;
-  return <Image source={{ uri }} accessibilityLabel="Queued photo" cachePolicy="memory" style={styles.photo} />;
+  return (
+    <View style={styles.photo}>
+      <Picture uri={uri} label="Queued photo" />
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({ photo: { width: SIZE, height: SIZE, borderRadius: SIZE / 3 } });
+const styles = StyleSheet.create({ photo: { width: SIZE, height: SIZE, borderRadius: SIZE / 3, overflow: 'hidden' } });

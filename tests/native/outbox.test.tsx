@@ -62,7 +62,7 @@ test('An iOS update moves the documents folder: preview and upload still work', 
   phone.disk.moveContainer();
   await phone.relaunch();
   openOutbox();
-  const [{ uri }] = (await screen.findByLabelText('Queued photo')).props.source;
+  const { uri } = (await screen.findByLabelText('Queued photo')).props.source;
   expect(phone.disk.read(uri)).toHaveLength(photo.file.sizeBytes);
   await expectArrivalOf(photo);
 });

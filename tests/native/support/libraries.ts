@@ -17,7 +17,6 @@ function keep(name, load = () => jest.requireActual(name)) {
   'expo',
   'expo-constants',
   'expo-font',
-  'expo-image',
   'expo-router',
   'expo-router/build/global-state/router-store',
   'expo-router/build/testing-library/mock-config',
