@@ -31,7 +31,9 @@ const config: ExpoConfig = {
     bundleIdentifier: identifier,
     supportsTablet: true,
     associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: profile.plainHttp } },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: profile.plainHttp },
+    },
   },
   android: {
     package: identifier,
@@ -44,7 +46,7 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: NAVY }],
     [
       'expo-location',

@@ -5,6 +5,7 @@ const project = (platform) => ({
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/tests/native/support/libraries.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/native/support/setup.ts'],
+  transform: { '\\.html$': '<rootDir>/tests/native/support/assetPath.js' },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@noble|supercluster|kdbush))',

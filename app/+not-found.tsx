@@ -1,1 +1,3 @@
-export { NotFound as default } from '@/components/shell/NotFound';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('NotFound');

@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '@/components/notifications/NotificationsScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('NotificationsScreen');

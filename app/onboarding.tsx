@@ -1,1 +1,3 @@
-export { OnboardingScreen as default } from '@/components/people/OnboardingScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('OnboardingScreen');

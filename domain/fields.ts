@@ -24,7 +24,9 @@ export const requiredParagraph = (label: string, max?: number): z.ZodString =>
   paragraph(label, max).min(1, `${label} is required.`);
 
 /** Missing, null and empty all become null. */
-export const orNull = (schema: z.ZodString): z.ZodType<string | null, string | null | undefined> =>
+export const orNull = (
+  schema: z.ZodString,
+): z.ZodPipe<z.ZodOptional<z.ZodNullable<z.ZodString>>, z.ZodTransform<string | null, string | null | undefined>> =>
   schema.nullish().transform((value) => value || null);
 
 export const uuid = z.guid('That is not an id.').toLowerCase();

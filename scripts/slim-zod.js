@@ -5,6 +5,7 @@
 const { buildSync } = require('esbuild');
 const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
+const zod = require('zod');
 
 const root = path.dirname(require.resolve('../package.json'));
 
@@ -12,10 +13,11 @@ const root = path.dirname(require.resolve('../package.json'));
 function writeSlimZod() {
   const domain = path.join(root, 'domain');
   const sources = readdirSync(domain).map((file) => readFileSync(path.join(domain, file), 'utf8'));
-  const used = new Set(sources.join().match(/(?<=\bz\s*\.)\w+(?=[(.])/g));
+  const named = new Set(sources.join().match(/(?<=\bz\s*\.)\w+/g));
+  const used = Object.keys(zod).filter((name) => named.has(name));
   const outfile = path.join(root, 'assets/generated/zod.js');
   buildSync({
-    stdin: { contents: `export { ${[...used].join()} } from 'zod';`, resolveDir: root },
+    stdin: { contents: `export { ${used.join()} } from 'zod';`, resolveDir: root },
     outfile,
     bundle: true,
     format: 'cjs',

@@ -1,6 +1,6 @@
 /**
- * Bundles the two pages that phones run in a WebView, each with its libraries from node_modules, into one string of
- * HTML that needs no network. Metro and the test runners call `writePages` as they start.
+ * Bundles the two pages that phones run in a WebView, each with its libraries from node_modules, into one HTML
+ * asset that needs no network. Metro and the test runners call `writePages` as they start.
  */
 const { buildSync } = require('esbuild');
 const { existsSync, readFileSync, writeFileSync } = require('node:fs');
@@ -35,8 +35,8 @@ function buildPage(name) {
 /** @returns {void} */
 function writePages() {
   for (const name of Object.keys(ENTRIES)) {
-    const file = path.join(root, 'assets/generated', `${name}.js`);
-    const source = `export default ${JSON.stringify(buildPage(name))};\n`;
+    const file = path.join(root, 'assets/generated', `${name}.html`);
+    const source = buildPage(name);
     // A running Metro would reload the app for a file that was only touched.
     if (!existsSync(file) || readFileSync(file, 'utf8') !== source) writeFileSync(file, source);
   }

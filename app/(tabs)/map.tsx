@@ -1,1 +1,3 @@
-export { MapScreen as default } from '@/components/map/MapScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('MapScreen');

@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { ConversationListScreen } from '@/components/messages/ConversationListScreen';
-import { ListTab } from '@/components/shell/ListTab';
+import { signedIn } from '@/components/shell/signedIn';
 
-export default function Messages(): ReactElement {
-  return (
-    <ListTab icon="chatbubbles-outline" hint="The conversation that you choose opens here.">
-      <ConversationListScreen />
-    </ListTab>
-  );
-}
+export default signedIn('MessagesTab');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('SettingsScreen');

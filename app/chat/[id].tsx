@@ -1,1 +1,3 @@
-export { ChatScreen as default } from '@/components/messages/ChatScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('ChatScreen');

@@ -1,1 +1,3 @@
-export { NewJobScreen as default } from '@/components/jobs/NewJobScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('NewJobScreen');

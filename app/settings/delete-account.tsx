@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '@/components/auth/DeleteAccountScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('DeleteAccountScreen');

@@ -1,1 +1,3 @@
-export { DevicesScreen as default } from '@/components/auth/DevicesScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('DevicesScreen');

@@ -1,1 +1,3 @@
-export { LocationRecordsScreen as default } from '@/components/location/LocationRecordsScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('LocationRecordsScreen');

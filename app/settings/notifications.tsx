@@ -1,1 +1,3 @@
-export { NotificationSettingsScreen as default } from '@/components/notifications/NotificationSettingsScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('NotificationSettingsScreen');

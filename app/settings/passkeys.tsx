@@ -1,1 +1,3 @@
-export { PasskeysScreen as default } from '@/components/auth/PasskeysScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('PasskeysScreen');

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/components/settings/ProfileScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('ProfileScreen');

@@ -1,1 +1,3 @@
-export { SecurityLogScreen as default } from '@/components/auth/SecurityLogScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('SecurityLogScreen');

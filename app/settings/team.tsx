@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '@/components/people/TeamScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('TeamScreen');

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { useAssetText } from '@/hooks/assetText';
 import { PAGE_READY, scriptDelivering } from '@/utils/pageBridge';
 
 export interface PageHandle<Command> {
@@ -9,7 +10,7 @@ export interface PageHandle<Command> {
 
 interface Props<Command, Message> {
   /** From scripts/webview-pages.js. */
-  html: string;
+  asset: number;
   /** Called with a new handle each time that the page has loaded, and with null if the system kills it. */
   onConnect: (page: PageHandle<Command> | null) => void;
   onMessage: (message: Message) => void;
@@ -17,8 +18,9 @@ interface Props<Command, Message> {
 }
 
 /** One of the app's own pages in a phone's WebView. It can go to no other address. */
-export function BundledPage<Command, Message>(props: Props<Command, Message>): ReactElement {
-  const { html, onConnect, onMessage, style } = props;
+export function BundledPage<Command, Message>(props: Props<Command, Message>): ReactElement | null {
+  const { asset, onConnect, onMessage, style } = props;
+  const html = useAssetText(asset);
   const view = useRef<WebView>(null);
   const [life, setLife] = useState(0);
 
@@ -32,6 +34,7 @@ export function BundledPage<Command, Message>(props: Props<Command, Message>): R
     setLife(life + 1);
   }
 
+  if (!html) return null;
   return (
     <WebView
       key={life}

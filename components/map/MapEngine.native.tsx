@@ -1,7 +1,7 @@
 /** Android's map: Leaflet in a WebView, since react-native-maps would need a Google key there. */
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import mapPage from '@/assets/generated/mapPage';
+import mapPage from '@/assets/generated/mapPage.html';
 import { BundledPage, type PageHandle } from './BundledPage';
 import type { EngineProps, MapEvent, PageCommand } from './MapEngine.types';
 
@@ -12,7 +12,7 @@ export function MapEngine({ scene, camera, onEvent }: EngineProps): ReactElement
 
   return (
     <BundledPage<PageCommand, MapEvent>
-      html={mapPage}
+      asset={mapPage}
       onConnect={setPage}
       onMessage={onEvent}
       style={StyleSheet.absoluteFill}

@@ -2,7 +2,7 @@
 import { File } from 'expo-file-system';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import scannerPage from '@/assets/generated/scannerPage';
+import scannerPage from '@/assets/generated/scannerPage.html';
 import { BundledPage, type PageHandle } from '@/components/map/BundledPage';
 import type { DecodeReply, DecodeRequest, DecoderProps } from './Decoder.types';
 
@@ -37,7 +37,7 @@ export function Decoder({ ref }: DecoderProps): ReactElement {
   return (
     <View aria-hidden style={styles.hidden}>
       <BundledPage<DecodeRequest, DecodeReply>
-        html={scannerPage}
+        asset={scannerPage}
         onConnect={(connected) => {
           page.current = connected;
           if (asked.current) connected?.send(asked.current.request);

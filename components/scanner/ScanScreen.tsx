@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Camera } from '@/components/camera/Camera';
+import { WithJob } from '@/components/jobs/WithJob';
 import { LocationStatus } from '@/components/location/LocationStatus';
 import { Decoder } from '@/components/scanner/Decoder';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -27,7 +28,15 @@ const RETRIES = {
   },
 };
 
-export function ScanScreen({ job, gone }: { job: JobDetail; gone: boolean }): ReactElement {
+export function ScanScreen(): ReactElement {
+  return (
+    <WithJob title="Scan document" stay>
+      {(job, gone) => <ScanPage job={job} gone={gone} />}
+    </WithJob>
+  );
+}
+
+function ScanPage({ job, gone }: { job: JobDetail; gone: boolean }): ReactElement {
   const me = useMe();
   const jobPage = `/jobs/${job.id}` as const;
   const leave = useGoBack(jobPage);

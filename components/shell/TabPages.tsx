@@ -2,7 +2,9 @@ import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { UnderDockContext, useIsWide } from '@/hooks/layout';
 import { useTheme } from '@/hooks/theme';
-import { Dock } from './TabBars';
+import { signedIn } from './signedIn';
+
+const Dock = signedIn('Dock');
 
 export function TabPages(): ReactElement {
   const wide = useIsWide();

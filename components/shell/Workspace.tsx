@@ -7,10 +7,12 @@ import { useOutboxRuntime } from '@/hooks/queue';
 import { useSession } from '@/hooks/session';
 import { makeStyles } from '@/hooks/theme';
 import { Banners } from './Banners';
-import { ListPane } from './ListPane';
-import { MemberServices } from './MemberServices';
+import { signedIn } from './signedIn';
 import { StatusStrips } from './StatusStrips';
-import { Rail } from './TabBars';
+
+const Rail = signedIn('Rail');
+const ListPane = signedIn('ListPane');
+const MemberServices = signedIn('MemberServices');
 
 /** Shows nothing of a page to someone who is not admitted to it, and nothing of one user's page to the next. */
 function Admission({ route, children }: { route: string; children: ReactNode }): ReactElement | null {

@@ -6,15 +6,6 @@ import { phone, until } from './support/phone';
 import { withServer } from './support/server';
 import { ACTION_LOOK } from '@/components/jobs/actionLook';
 
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'Map',
-  Marker: 'Marker',
-  Circle: 'Circle',
-  UrlTile: 'UrlTile',
-}));
-jest.mock('@react-native-community/datetimepicker', () => 'DatePicker');
-
 const world = withServer();
 
 const press = async (label) => fireEvent.press(await screen.findByLabelText(label));

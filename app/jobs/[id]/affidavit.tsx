@@ -1,1 +1,3 @@
-export { AffidavitScreen as default } from '@/components/affidavit/AffidavitScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('AffidavitScreen');

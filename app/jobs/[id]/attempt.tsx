@@ -1,1 +1,3 @@
-export { LogAttemptScreen as default } from '@/components/attempts/LogAttemptScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('LogAttemptScreen');

@@ -1,1 +1,3 @@
-export { EditJobScreen as default } from '@/components/jobs/EditJobScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('EditJobScreen');

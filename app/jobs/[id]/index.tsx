@@ -1,1 +1,3 @@
-export { JobDetailScreen as default } from '@/components/jobs/JobDetailScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('JobDetailScreen');

@@ -1,1 +1,3 @@
-export { PinScreen as default } from '@/components/location/PinScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('PinScreen');

@@ -1,11 +1,3 @@
-import type { ReactElement } from 'react';
-import { WithJob } from '@/components/jobs/WithJob';
-import { ScanScreen } from '@/components/scanner/ScanScreen';
+import { signedIn } from '@/components/shell/signedIn';
 
-export default function Scan(): ReactElement {
-  return (
-    <WithJob title="Scan document" stay>
-      {(job, gone) => <ScanScreen job={job} gone={gone} />}
-    </WithJob>
-  );
-}
+export default signedIn('ScanScreen');

@@ -15,6 +15,7 @@ function keep(name, load = () => jest.requireActual(name)) {
   '@react-navigation/native',
   '@testing-library/react-native',
   'expo',
+  'expo-asset',
   'expo-constants',
   'expo-font',
   'expo-router',
@@ -37,4 +38,7 @@ keep('react-native', () => {
 keep('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
 keep('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 keep('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
-keep('react-native-webview', () => ({ __esModule: true, default: 'WebView', WebView: 'WebView' }));
+keep('./webView');
+keep('react-native-webview', () => jest.requireMock('./webView'));
+keep('react-native-maps', () => jest.requireActual('./mapKit'));
+keep('@react-native-community/datetimepicker', () => 'DatePicker');

@@ -1,6 +1,8 @@
 /** Puts the fake phone under the app. Where it can, it fakes only a library's native half, so that its JavaScript runs. */
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { disk } from './disk';
 import * as phoneModule from './phone';
 import { fileSystemModule, legacyFileSystemModule } from './fileSystem';
 import { netInfoModule, phoneFetch, PhoneSocket } from './network';
@@ -28,6 +30,7 @@ Object.defineProperties(NativeModules, {
   RNCAsyncStorage: { get: () => asyncStorageModule(currentRun()) },
   RNCNetInfo: { get: () => netInfoModule(currentRun()) },
 });
+phone.load('expo-asset').Asset.loadAsync = async (file) => [{ localUri: disk.put(readFileSync(file)) }];
 AppState.addEventListener = system.addAppStateListener;
 
 jest.dontMock('expo-file-system/legacy');

@@ -1,1 +1,3 @@
-export { ViewerScreen as default } from '@/components/evidence/ViewerScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('ViewerScreen');

@@ -1,1 +1,3 @@
-export { AddEvidenceScreen as default } from '@/components/evidence/AddEvidenceScreen';
+import { signedIn } from '@/components/shell/signedIn';
+
+export default signedIn('AddEvidenceScreen');
