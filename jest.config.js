@@ -5,10 +5,10 @@ const project = (platform) => ({
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/tests/native/support/libraries.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/native/support/setup.ts'],
-  transform: { '\\.html$': '<rootDir>/tests/native/support/assetPath.js' },
+  transform: { '\\.html$': '<rootDir>/tests/native/support/assetPath.js', '\\.mjs$': 'babel-jest' },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@noble|supercluster|kdbush))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@noble|exifr|supercluster|kdbush))',
     '/node_modules/react-native-reanimated/plugin/',
   ],
 });

@@ -25,10 +25,9 @@ export function formatExifTime(exifAt: string): string {
   return `${formatDay(day)}, ${time} ${offset ? `UTC${offset}` : '(zone unknown)'}`;
 }
 
-/** A file holds degrees, minutes and seconds. iOS gives unsigned decimal degrees, and Android signed ones. */
-function degreesOf(value: unknown, side: unknown, limit: number): number | null {
-  const parts: unknown[] = Array.isArray(value) ? value : [value];
-  if (parts.length === 0 || !parts.every((part) => typeof part === 'number')) return null;
+/** A file holds degrees, minutes and seconds. */
+function degreesOf(parts: unknown, side: unknown, limit: number): number | null {
+  if (!Array.isArray(parts) || parts.length === 0 || !parts.every((part) => typeof part === 'number')) return null;
   const degrees = parts.reduce((sum, part, index) => sum + part / 60 ** index, 0);
   if (!(Math.abs(degrees) <= limit)) return null;
   return Number((side === 'S' || side === 'W' ? -Math.abs(degrees) : degrees).toFixed(7)) || 0;

@@ -4,23 +4,23 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { DESKTOP } from './support/browser';
 import { chooseFiles } from './support/evidence';
+import { button } from './support/jobScreens';
 import { expect, test } from './support/test';
 import { LIMITS } from '@/domain/limits';
-import { addEvidence, download, hashOf } from '@/tests/support/evidence';
-import { HEICS, PDFS, PHOTOS } from '@/tests/support/evidenceSamples';
+import { addEvidence, download, hashOf, storedEvidence } from '@/tests/support/evidence';
+import { expectedOf, HEICS, PDFS, PHOTOS, resultOf } from '@/tests/support/evidenceSamples';
 import { assignedJob, COURTHOUSE } from '@/tests/support/firm';
 import {
   cornersOf,
   cornersPicture,
   heicStart,
   pdfOfSize,
-  pictureDistance,
   pngClaiming,
+  southWest,
   UPRIGHT_CORNERS,
 } from '@/tests/support/pictures';
 import { hasSamples, samplePath } from '@/tests/support/samples';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const file = (name, buffer) => ({ name, buffer, mimeType: 'image/jpeg' });
 const expectAccessible = async (page) =>
   expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
@@ -36,9 +36,7 @@ async function addingEvidence({ firm, open }) {
 async function arrived(firm, job, count) {
   const stored = async () => (await firm.dispatcher.get(`/jobs/${job.id}`)).evidence;
   await expect.poll(stored, { timeout: 60_000 }).toHaveLength(count);
-  return Promise.all(
-    (await stored()).map(async (item) => ({ ...item, bytes: (await download(firm.dispatcher, item)).bytes })),
-  );
+  return storedEvidence(firm.dispatcher, job);
 }
 
 async function saved(page, name) {
@@ -98,14 +96,14 @@ test('imports are made upright and small, keep their own claims apart, and refus
       file(`turned ${orientation}.jpg`, await cornersPicture({ orientation })),
     ),
   );
-  const gps = (GPSLatitude, GPSLongitude) => ({
-    IFD3: { GPSLatitude, GPSLongitude, GPSLatitudeRef: 'S', GPSLongitudeRef: 'W' },
-  });
   const clear = sharp({ create: { width: 40, height: 40, channels: 4, background: '#00000000' } });
   await chooseFiles(page, 'Library', [
     ...turned,
-    file('south.jpg', await cornersPicture({ width: 3000, height: 1500, exif: gps('33/1 30/1 0/1', '70/1 45/1 0/1') })),
-    file('zeros.jpg', await cornersPicture({ exif: gps('0/1 0/1 0/1', '0/1 0/1 0/1') })),
+    file(
+      'south.jpg',
+      await cornersPicture({ width: 3000, height: 1500, exif: southWest('33/1 30/1 0/1', '70/1 45/1 0/1') }),
+    ),
+    file('zeros.jpg', await cornersPicture({ exif: southWest('0/1 0/1 0/1', '0/1 0/1 0/1') })),
     file('clear.png', await clear.png().toBuffer()),
     file('iphone.jpg', heicStart()),
     file('empty.jpg', Buffer.alloc(0)),
@@ -248,15 +246,5 @@ test('every sample file gives its expected result', async ({ firm, open }) => {
   const items = await arrived(firm, job, count);
   const from = (name) => items.find(({ fileName }) => path.parse(fileName).name === path.parse(name).name);
   for (const name of PDFS) expect(hashOf(from(name).bytes), name).toBe(hashOf(readFileSync(samplePath(name))));
-  for (const { name, size, like = name, exifAt = null, place } of PHOTOS) {
-    const { bytes, ...item } = from(name);
-    const { format, width, height } = await sharp(bytes).metadata();
-    expect
-      .soft([format, width, height, hashOf(bytes), item.exifAt], name)
-      .toEqual(['jpeg', ...size, item.sha256, exifAt]);
-    expect
-      .soft([item.exifLat, item.exifLng], name)
-      .toEqual(place?.map((degrees) => expect.closeTo(degrees, 5)) ?? [null, null]);
-    expect.soft(await pictureDistance(bytes, readFileSync(samplePath(like))), name).toBeLessThan(12);
-  }
+  for (const sample of PHOTOS) expect.soft(await resultOf(sample, from(sample.name))).toEqual(expectedOf(sample));
 });

@@ -1,6 +1,8 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
 import AxeBuilder from '@axe-core/playwright';
 import { signInOn } from './support/browser';
-import { attemptsOn, cardsOn, logAttemptOn } from './support/jobScreens';
+import { cardsOn, logAttemptOn } from './support/jobScreens';
 import { addFilesOn, evidenceOn, outboxButtonOn, readyForOffline, startBrowser, storedKeys } from './support/offline';
 import { expect, test } from './support/test';
 import { hashOf } from '@/tests/support/evidence';
@@ -29,7 +31,7 @@ test('unopened jobs, a draft and queued work outlive a reload and a browser rest
   await logAttemptOn(page, 'Nobody home');
   await page.reload();
   await expect(evidenceOn(page)).toContainText('Queued');
-  await expect(attemptsOn(page)).toContainText('Queued');
+  await expect(page.getByRole('region', { name: 'Attempts' })).toContainText('Queued');
   await page.getByRole('button', { name: 'Log attempt' }).click();
   await page.getByRole('textbox', { name: 'Notes' }).fill('Dog in the yard');
   await expect.poll(() => storedKeys(page, 'records')).toContainEqual(expect.stringMatching(/^draft.*attempt/));
@@ -47,7 +49,7 @@ test('unopened jobs, a draft and queued work outlive a reload and a browser rest
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Dog in the yard');
   await outboxButtonOn(page).click();
   await expect(page.getByTestId('outbox-item')).toHaveText([/door\.jpg.*Jordan Marlow.*Queued/, /Nobody home.*Queued/]);
-  await expect(page.getByRole('img', { name: 'Queued photo' })).toHaveJSProperty('naturalWidth', 900);
+  await expect(page.getByAltText('Queued photo')).toHaveJSProperty('naturalWidth', 900);
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 
   await server.start();
@@ -71,13 +73,19 @@ test('one tab sends at a time, and another carries on from the last confirmed by
   await second.goto('/app/outbox');
   await expect(second.getByText('Nothing to send')).toBeVisible();
 
+  // Chromium lets a request that is merely held go on when its tab closes.
+  const deadEnd = createServer((socket) => socket.on('error', () => {}).resume())
+    .listen(0, '127.0.0.1')
+    .unref();
+  await once(deadEnd, 'listening');
+  const nowhere = { url: `http://127.0.0.1:${(deadEnd.address() as AddressInfo).port}/` };
   const sent = [];
   await browser.route(
     ({ pathname }) => /^\/(uploads|evidence$)/.test(pathname),
     (route, request) => {
       const step = `${request.method()} ${request.headers()['upload-offset'] ?? ''}`.trim();
       // The second piece hangs, for as long as its tab is open.
-      if (sent.push({ tab: request.frame().page(), step }) !== 3) return route.continue();
+      return route.continue(sent.push({ tab: request.frame().page(), step }) === 3 ? nowhere : {});
     },
   );
   await cardsOn(first).click();
@@ -91,6 +99,7 @@ test('one tab sends at a time, and another carries on from the last confirmed by
   if (other === first) await outboxButtonOn(first).click();
   await other.getByRole('button', { name: 'Send now' }).click();
   await sender.close();
+  deadEnd.close();
   await expect(other.getByText('Everything is sent')).toBeVisible();
 
   const stepsOf = (by) => sent.filter(({ tab }) => tab === by).map(({ step }) => step);

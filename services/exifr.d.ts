@@ -1,3 +1,3 @@
-declare module 'exifr/dist/lite.esm.js' {
+declare module 'exifr/src/core.mjs' {
   export { parse } from 'exifr';
 }

@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import type { SniffedType } from '@/domain/fileType';
 import { fitWithin, JPEG_QUALITY } from '@/domain/imageHeader';
+import { exifTags } from './exifTags';
 import type { Imaging, Picture } from './imaging.types';
 
 type Source = Parameters<typeof ImageManipulator.manipulate>[0];
@@ -36,7 +37,8 @@ export const imaging: Imaging = {
     }
   },
 
-  readExif: async ({ exif }) => exif,
+  // From the file itself: the file picker gives no tags, and Android's photo picker leaves out the time zone.
+  readExif: async (uri) => exifTags(await new File(uri).bytes()),
 
   redraw,
 

@@ -1,5 +1,4 @@
 import type { SniffedType } from '@/domain/fileType';
-import type { PickedFile } from './pickers.types';
 
 export interface Picture {
   uri: string;
@@ -11,7 +10,7 @@ export interface Picture {
 export interface Imaging {
   /** The first `length` bytes, and the whole file's size. */
   peek(uri: string, length: number): Promise<{ head: Uint8Array; sizeBytes: number }>;
-  readExif(file: PickedFile): Promise<Record<string, unknown> | null | undefined>;
+  readExif(uri: string): Promise<Record<string, unknown> | undefined>;
   /** A new upright picture within the size limit, without metadata. Rejects if the source cannot be decoded. */
   redraw(uri: string, type: SniffedType | null): Promise<Picture>;
   /** Frees a working copy that the app made. It never fails. */

@@ -23,9 +23,9 @@ export const imaging: Imaging = {
     return { head: new Uint8Array(await blob.slice(0, length).arrayBuffer()), sizeBytes: blob.size };
   },
 
-  async readExif({ uri }) {
-    const { parse } = await import('exifr/dist/lite.esm.js');
-    return parse(await (await blobAt(uri)).arrayBuffer(), { reviveValues: false, translateValues: false });
+  async readExif(uri) {
+    const { exifTags } = await import('./exifTags');
+    return exifTags(new Uint8Array(await (await blobAt(uri)).arrayBuffer()));
   },
 
   async redraw(uri) {

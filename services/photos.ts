@@ -40,13 +40,13 @@ async function convert(picked: PickedFile, head: Uint8Array, sizeBytes: number):
   header.feed(head);
   const { size } = header;
   if (hasTooManyPixels(size)) throw new Error(TOO_MANY_PIXELS.message);
-  // Converting strips the metadata. Damaged or missing metadata is no reason to refuse a photo.
-  const exif = exifClaims(await imaging.readExif(picked).catch(() => null));
   const picture = await imaging.redraw(picked.uri, type).catch((cause: { code?: unknown }) => {
     if (cause.code !== CANNOT_REDRAW) throw new Error(type === 'image/heic' ? UNREADABLE_HEIC : UNREADABLE, { cause });
     if (!size || Math.max(size.width, size.height) > LIMITS.photoEdgePx) throw new Error(ODD_COLOURS, { cause });
     return { uri: picked.uri, sizeBytes, mimeType: type as FileType };
   });
+  // Only once it has decoded, since exifr loops for ever on a broken HEIC. Bad metadata is no reason to refuse a photo.
+  const exif = exifClaims(await imaging.readExif(picked.uri).catch(() => null));
   return { ...picture, name: nameForType(picked.name, picture.mimeType), exif };
 }
 

@@ -5,11 +5,11 @@ import { FILE_TYPES } from '@/domain/limits';
 import type { PickedFile, Pickers } from './pickers.types';
 
 function filesOf({ assets }: ImagePickerResult): PickedFile[] {
-  return (assets ?? []).map(({ uri, fileName, exif }) => ({ uri, name: fileName ?? 'Photo', exif }));
+  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? 'Photo' }));
 }
 
 export const pickPhotos: Pickers['pickPhotos'] = async ({ multiple = true } = {}) =>
-  filesOf(await launchImageLibraryAsync({ mediaTypes: ['images'], allowsMultipleSelection: multiple, exif: true }));
+  filesOf(await launchImageLibraryAsync({ mediaTypes: ['images'], allowsMultipleSelection: multiple }));
 
 export const pickDocuments: Pickers['pickDocuments'] = async () => {
   const { assets } = await getDocumentAsync({ type: [...FILE_TYPES], multiple: true, copyToCacheDirectory: true });

@@ -2,8 +2,6 @@
 export interface PickedFile {
   uri: string;
   name: string;
-  /** EXIF tags, where the system's picker gives them. */
-  exif?: Record<string, unknown> | null;
 }
 
 export interface Pickers {

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { formatBytes } from '@/domain/evidence';
 import { formatMoment } from '@/domain/time';
+import { useTimeZone } from '@/hooks/today';
 import type { OutboxEntry } from '@/services/queue/entry';
 import { titleOf } from '@/utils/outbox';
 import { FailedActions } from './FailedActions';
@@ -29,7 +30,7 @@ function remarkOn({ state, file, progress, receipt, heldBack, sealed, tries, inp
 
 /** An item that is on its way, or the receipt of one that has arrived. */
 export const PendingItem = memo(function PendingItem({ entry, withJob }: Props): ReactElement {
-  const when = formatMoment(entry.input.at, entry.input.timeZone ?? 'UTC');
+  const when = formatMoment(entry.input.at, useTimeZone());
   const remark = remarkOn(entry);
   return (
     <Card tone={entry.failure ? 'danger' : undefined} testID="outbox-item">

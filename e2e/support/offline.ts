@@ -1,5 +1,6 @@
 import { chromium, expect } from '@playwright/test';
 import { launchOptions, PHONE } from './browser';
+import { chooseFiles } from './evidence';
 import { COURTHOUSE } from '@/tests/support/firm';
 
 /** A browser whose storage is in `folder`, so that it can be closed and started again. */
@@ -42,9 +43,7 @@ export const outboxButtonOn = (page) => page.getByRole('button', { name: /^Outbo
 /** From Job detail and back to it. `source` is Library or File, and `files` are `{ name, mimeType, buffer }`. */
 export async function addFilesOn(page, source, files) {
   await page.getByRole('button', { name: 'Add evidence' }).click();
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: source, exact: true }).click();
-  await (await chooser).setFiles(files);
+  await chooseFiles(page, source, files);
   await page.getByRole('button', { name: `Send ${files.length} item` }).click({ timeout: 100_000 });
   await page.getByRole('button', { name: 'Back to job' }).click();
 }

@@ -22,6 +22,12 @@ export const addEvidence = (by, job, bytes, fields?) => by.upload('/evidence', e
 
 export const download = (by, { id }, which = 'file') => by.send('GET', `/evidence/${id}/${which}`);
 
+/** A job's evidence, each item with the `bytes` that the server gives for it. */
+export async function storedEvidence(by, job) {
+  const { evidence } = await by.get(`/jobs/${job.id}`);
+  return Promise.all(evidence.map(async (item) => ({ ...item, bytes: (await download(by, item)).bytes })));
+}
+
 export const TUS = { 'tus-resumable': '1.0.0' };
 export const pieceHeaders = (offset) => ({
   ...TUS,

@@ -1,3 +1,8 @@
+import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
+import { pictureDistance } from './pictures';
+import { samplePath } from './samples';
+
 /** What each sample file should become. The expected results are model-labelled. */
 interface Sample {
   name: string;
@@ -7,6 +12,8 @@ interface Sample {
   like?: string;
   exifAt?: string;
   place?: number[];
+  /** Its levels are linear light. A browser converts them and sharp does not, so either is right. */
+  linear?: boolean;
 }
 
 export const PHOTOS: Sample[] = [
@@ -28,14 +35,20 @@ export const PHOTOS: Sample[] = [
   ...['basn6a16', 'basn0g16', 'basn6a08', 'basi2c08', 'basi6a16', 'tbbn3p08'].map((name) => ({
     name: `png/${name}.png`,
     size: [32, 32],
+    linear: true,
   })),
   { name: 'png/baiona_alpha.png', size: [640, 682] },
   { name: 'png/linn.png', size: [1583, 2048] },
 ];
 
 export const HEICS: Sample[] = [
-  { name: 'heic/iphone_13_pro_max.HEIC', size: [1536, 2048] },
-  { name: 'heic/IMG_5195.HEIC', size: [1586, 2048] },
+  { name: 'heic/iphone_13_pro_max.HEIC', size: [1536, 2048], exifAt: '2022-02-16T12:55:41+01:00' },
+  {
+    name: 'heic/IMG_5195.HEIC',
+    size: [1586, 2048],
+    exifAt: '2021-04-11T15:47:53-05:00',
+    place: [39.051344, -94.288772],
+  },
 ];
 
 export const PDFS = [
@@ -50,3 +63,25 @@ export const PDFS = [
   'skew',
   'link',
 ].map((name) => `pdf/${name}.pdf`);
+
+export const expectedOf = ({ name, size, exifAt = null, place = [null, null] }: Sample) => ({
+  name,
+  format: 'jpeg',
+  size,
+  exifAt,
+  place,
+  looksRight: true,
+});
+
+/** What the app made of a sample, in the form of `expectedOf`. */
+export async function resultOf(
+  { name, like = name, linear }: Sample,
+  { bytes, exifAt, exifLat, exifLng },
+  original = readFileSync(samplePath(like)),
+) {
+  const { format, width, height } = await sharp(bytes).metadata();
+  const place = [exifLat, exifLng].map((degrees) => degrees && Number(degrees.toFixed(6)));
+  const looks = linear ? [original, await sharp(original).gamma(1, 2.2).toBuffer()] : [original];
+  const distances = await Promise.all(looks.map((look) => pictureDistance(bytes, look)));
+  return { name, format, size: [width, height], exifAt, place, looksRight: Math.min(...distances) < 12 };
+}

@@ -10,7 +10,7 @@ const fresh = () => ({
   /** The picture that the lens sees. */
   scene: null,
   cameraAllowed: true,
-  /** What the user chooses in the next picker: `{ bytes, name, exif? }`. Null leaves the picker open. */
+  /** What the user chooses in the next picker: `{ bytes, name }`. Null leaves the picker open. */
   choice: [],
   /** What Android holds for an app that it ended behind its photo picker. */
   pendingChoice: null,
@@ -86,7 +86,7 @@ function CameraView({ ref, onCameraReady, enableTorch }) {
 }
 
 function pickerResult(choice) {
-  const assets = choice.map(({ bytes, name, exif }) => ({ uri: disk.put(bytes), name, fileName: name, exif }));
+  const assets = choice.map(({ bytes, name }) => ({ uri: disk.put(bytes), name, fileName: name }));
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
 
