@@ -167,7 +167,7 @@ export function missingFacts(facts: AffidavitFacts): MissingFact[] {
     [facts.documents.length === 0, 'Titles of the documents', 'details'],
     [!facts.signedIn, 'Place of signing', 'details'],
     [!signer.address, 'Your address', 'profile'],
-    [!signer.licence, 'Your licence or registration', 'profile'],
+    [!signer.licence, 'Your license or registration', 'profile'],
   ];
   return checks.filter(([missing]) => missing).map(([, label, from]) => ({ label, from }));
 }

@@ -5,7 +5,10 @@ import { countOf } from './text';
 import type { Flag, NoLocationCause } from './vocabulary';
 
 export type FlaggedCapture = Pick<LocationRecord, 'flags' | 'late'> &
-  Partial<Pick<LocationRecord, 'accuracyM' | 'clockOffsetMs' | 'noLocationCause' | 'noLocationNote'>>;
+  Partial<Pick<LocationRecord, 'accuracyM' | 'clockOffsetMs' | 'noLocationCause' | 'noLocationNote'>> & {
+    /** Of an attempt. */
+    counts?: boolean;
+  };
 
 export interface FlagDescription {
   id: Flag | 'late';
@@ -67,7 +70,13 @@ const WORDS: Record<FlagDescription['id'], [label: string, detail: (capture: Fla
   jobChanged: ['Job changed since', () => 'The job’s address or expected code differs from what the device showed.'],
   unsigned: ['Unsigned', () => 'It came from a signed-in session, but with no device signature.'],
   unverified: ['Signature not verified', () => 'Its device signature does not match what was received.'],
-  late: ['Late arrival', () => 'It reached the server after the job had moved on, and changed no status.'],
+  late: [
+    'Late arrival',
+    ({ counts }) =>
+      counts
+        ? 'It was uploaded while the job was reassigned. The job has since been handed back.'
+        : 'It was uploaded after the job had been reassigned or closed, and changed no status.',
+  ],
 };
 
 export function describeFlags(capture: FlaggedCapture): FlagDescription[] {

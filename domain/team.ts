@@ -15,7 +15,7 @@ export const nameForm = z.object({ displayName });
 export const profileForm = nameForm.extend({
   legalName: orNull(line('Legal name')),
   address: orNull(paragraph('Address', LIMITS.addressChars)),
-  licence: orNull(line('Licence')),
+  licence: orNull(line('License')),
 });
 
 export const profileEdit = profileForm

@@ -46,6 +46,7 @@ const DEEDS: Record<string, string> = {
   reopen: 'Job reopened',
   returnForService: 'Returned for re-service',
 };
+const SETBACKS = ['decline', 'cancel', 'reopen', 'returnForService'];
 
 /** A capture that took longer than this to arrive also shows when it was made. */
 const PROMPT_ARRIVAL_MS = 120_000;
@@ -130,4 +131,15 @@ export function timelineOf(job: JobDetail, zone: string): TimelineStep[] {
     if (event.type === 'status') Object.assign(step, { status: event.to, title: DEEDS[event.cause] ?? step.title });
   }
   return steps;
+}
+
+/** Why the job stands where it does, if it was sent back or stopped. Whoever takes it up next needs that first. */
+export function setbackOf({ history, names }: JobDetail): { title: string; reason: string | null } | null {
+  const last = history.findLast(({ event }) => event.type === 'status');
+  if (last?.event.type !== 'status') return null;
+  const { cause, to, reason } = last.event;
+  if (cause === 'memberLeft' && to === 'Unassigned') return { title: 'Its server has left the team', reason };
+  return SETBACKS.includes(cause)
+    ? { title: `${DEEDS[cause]} by ${names[last.byUserId] ?? FORMER_USER}`, reason }
+    : null;
 }

@@ -81,7 +81,7 @@ test('a serve being written up when the job is taken away is kept, and counts on
   await assign(firm.dispatcher, job, firm.otherServer);
   await expect(phone.getByText('This job has moved on')).toBeVisible();
   await button(phone, 'Save attempt').click();
-  await expect(phone.getByText('Job not available')).toBeVisible();
+  await expect(phone.getByText('This job is no longer yours')).toBeVisible();
 
   await cardsOn(office).click();
   await expect(attemptsOn(office)).toContainText(/Not counted.*Handed over at the door.*Late arrival/);

@@ -1,23 +1,13 @@
 import { readFileSync } from 'node:fs';
-import { extractText } from 'unpdf';
 import { DESKTOP } from './support/browser';
+import { downloadOn, textOfPdf } from './support/documents';
 import { assignOn, attemptsOn, button, cardsOn, createJobOn, statusOn } from './support/jobScreens';
+import { drawSignature } from './support/signature';
 import { expect, test } from './support/test';
 import { hashOf } from '@/tests/support/evidence';
 import { COURTHOUSE, jobFields } from '@/tests/support/firm';
 import { cornersPicture } from '@/tests/support/pictures';
 import { hasSamples, samplePath } from '@/tests/support/samples';
-
-async function drawSignature(page) {
-  const pad = page.getByRole('img', { name: 'Signature pad' });
-  for (const top of [50, 80]) {
-    await pad.hover({ position: { x: 40, y: top } });
-    const { x, y } = await pad.boundingBox();
-    await page.mouse.down();
-    for (const step of [1, 2, 3, 4]) await page.mouse.move(x + 40 + step * 50, y + top + (step % 2) * 35, { steps: 3 });
-    await page.mouse.up();
-  }
-}
 
 test('a job goes from the office’s form to a signed PDF', async ({ firm, open }) => {
   const office = await open(firm.dispatcher, { viewport: DESKTOP });
@@ -60,17 +50,14 @@ test('a job goes from the office’s form to a signed PDF', async ({ firm, open 
   });
 
   await test.step('the office gets a PDF with the right facts and the stored hash', async () => {
-    const saving = office.waitForEvent('download');
-    await button(office, 'Save PDF').click();
-    const file = test.info().outputPath('affidavit.pdf');
-    await (await saving).saveAs(file);
+    const file = await downloadOn(office, 'Save PDF');
     const pdf = readFileSync(file);
     const job = await firm.dispatcher.get(new URL(office.url()).pathname.replace('/app', ''));
     expect(job.affidavits).toMatchObject([{ sha256: hashOf(pdf), signerId: firm.server.id }]);
     await expect(office.getByText(hashOf(pdf))).toBeVisible();
 
     const unspaced = (text) => text.replace(/\s/g, '').toLowerCase();
-    const printed = unspaced((await extractText(new Uint8Array(pdf), { mergePages: true })).text);
+    const printed = unspaced(await textOfPdf(file));
     const { dueDate, ...entered } = jobFields();
     const observed = ['Nobody home', 'Served personally', 'Jordan A. Marlow', `${COURTHOUSE.lat}, ${COURTHOUSE.lng}`];
     const papers = ['Summons', 'Complaint', 'View from the entrance', job.evidence[0].sha256];

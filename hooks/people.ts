@@ -44,15 +44,21 @@ async function wholeList<Item>(path: string, sortedBy: (item: Item) => string): 
   return items.sort((a, b) => sortedBy(a).localeCompare(sortedBy(b)));
 }
 
+const membersQuery = {
+  queryKey: KEYS.members,
+  queryFn: (): Promise<Member[]> => wholeList<Member>('/users', ({ displayName }) => displayName),
+  meta: { offline: true },
+};
+
 /** By name. It holds the user, and the deactivated members whom they manage. */
 export function useMembers(): UseQueryResult<Member[]> {
-  return useQuery({
-    queryKey: KEYS.members,
-    queryFn: () => wholeList<Member>('/users', ({ displayName }) => displayName),
-    // The counts of open jobs change without a word about the team.
-    staleTime: 0,
-    meta: { offline: true },
-  });
+  // The counts of open jobs change without a word about the team.
+  return useQuery({ ...membersQuery, staleTime: 0 });
+}
+
+export function useHasSubServers({ id, role }: Me): boolean {
+  const { data: members = [] } = useQuery({ ...membersQuery, enabled: role === 'server' });
+  return members.some(({ parentServerId, active }) => active && parentServerId === id);
 }
 
 export function useInvites(): UseQueryResult<Invite[]> {

@@ -8,8 +8,8 @@ export function awaitedSignature(job: JobDetail, readerId: string): { label: str
   const name = job.names[signerId];
   if (!job.assigneeActive) {
     return {
-      label: `${name} is no longer on the team`,
-      hint: 'Nobody else may sign. A dispatcher can return the job for service again.',
+      label: 'The person who must sign has left the team',
+      hint: 'Nobody else may sign. A dispatcher can return the job for re-service.',
     };
   }
   return {

@@ -7,14 +7,15 @@ export interface ActionLayout {
   next: JobAction | undefined;
   beside: JobAction[];
   tools: JobAction[];
-  /** Under the attempts. */
+  /** Above the attempts. */
   outcomes: JobAction[];
   rest: JobAction[];
   /** Why "Mark non-served" is shown disabled, if it is. */
   nonServedGuard: string | undefined;
 }
 
-export function layOutActions(person: Person, job: JobFacts, online: boolean): ActionLayout {
+/** `delegates`: the person has sub-servers, so handing a job on is everyday work. */
+export function layOutActions(person: Person, job: JobFacts, online: boolean, delegates = false): ActionLayout {
   const unplaced = new Set(offeredActions(person, job));
   const take = (...actions: (JobAction | false)[]): JobAction[] =>
     actions.filter((action): action is JobAction => action && unplaced.delete(action));
@@ -33,7 +34,7 @@ export function layOutActions(person: Person, job: JobFacts, online: boolean): A
   return {
     next,
     beside: take(next === 'accept' && 'decline', 'start', 'edit', !next && 'assign'),
-    tools: take('scan', 'addEvidence'),
+    tools: take('scan', 'addEvidence', delegates && 'assign'),
     outcomes: take('logAttempt', 'markServed', 'markNonServed'),
     rest: take('accept', 'assign', 'placePin', 'decline', 'reopen', 'returnForService', 'cancel'),
     nonServedGuard: guard?.code === 'ruleViolated' ? guard.message : undefined,

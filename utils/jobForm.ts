@@ -25,6 +25,12 @@ export function valuesOf(job: Job, zone: string): JobValues {
   return { ...values, receivedAt: dayIn(zone, job.receivedAt) };
 }
 
+/** The start of a job for someone else in the same case. */
+export function sameCaseAs(job: Job, zone: string): JobValues {
+  const ownFields: JobField[] = ['recipientName', 'address', 'instructions', 'expectedBarcode', 'receivedAt'];
+  return { ...valuesOf(job, zone), ...pickFields(BLANK_JOB, ownFields) };
+}
+
 export const changedFields = (from: JobValues, to: JobValues): JobField[] =>
   FIELDS.filter((field) => from[field] !== to[field]);
 

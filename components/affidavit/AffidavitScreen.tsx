@@ -27,7 +27,7 @@ function JobAffidavit({ job }: { job: JobDetail }): ReactElement {
 
   if (shown) {
     return (
-      <Screen header={header} footer={<Button {...toJob} variant="outline" />}>
+      <Screen header={header} footer={<Button label="Done" variant="outline" onPress={toJob.onPress} />}>
         <SignedPage job={job} affidavit={shown} />
       </Screen>
     );

@@ -35,7 +35,7 @@ export function Cautions({ job, draft, onEditDetails }: Props): ReactElement {
         <Row
           label="Your details"
           icon="person-outline"
-          {...lacking('profile', 'Legal name, address and licence')}
+          {...lacking('profile', 'Legal name, address and license')}
           onPress={() => router.push('/settings/profile')}
         />
       </Card>

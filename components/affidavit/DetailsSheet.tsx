@@ -2,6 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
@@ -36,6 +37,11 @@ export function DetailsSheet({ draft: { jobId, facts }, visible, onClose }: Prop
     }),
   );
   const line = { control, onSubmitEditing: () => void submit() };
+  function mailToday(): void {
+    mailedOn.onChange(facts.signedOn);
+    mailToServiceAddress();
+  }
+  const mailToServiceAddress = (): void => setValue('mailedTo', facts.address, { shouldDirty: true });
   const removeMailing = (): void => MAILING.forEach((name) => setValue(name, '', { shouldDirty: true }));
 
   return (
@@ -57,6 +63,7 @@ export function DetailsSheet({ draft: { jobId, facts }, visible, onClose }: Prop
           Boolean(mailedOn.value) && <Button label="Remove mailing" variant="text" compact onPress={removeMailing} />
         }
       >
+        {!mailedOn.value && <Chip label="Mailed today, to the service address" onPress={mailToday} />}
         <DateField
           label="Date mailed"
           value={mailedOn.value ?? ''}
@@ -66,12 +73,7 @@ export function DetailsSheet({ draft: { jobId, facts }, visible, onClose }: Prop
         />
         <FormField {...line} name="mailedBy" label="Mail service" hint="Such as first-class mail" />
         <FormField control={control} name="mailedTo" label="Mailing address" multiline />
-        <Button
-          label="Use the service address"
-          variant="text"
-          compact
-          onPress={() => setValue('mailedTo', facts.address, { shouldDirty: true })}
-        />
+        <Button label="Use the service address" variant="text" compact onPress={mailToServiceAddress} />
       </Section>
       {facts.service && (
         <Section title="Who took the papers">

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
+import { Chip } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { SERVED_OUTCOMES, type Outcome } from '@/domain/vocabulary';
 import type { AttemptValues } from '@/utils/attemptDraft';
@@ -10,6 +11,7 @@ const PAPERS_LEFT = 'Refused to take the papers, which I left.';
 
 interface Props {
   form: UseFormReturn<AttemptValues>;
+  recipientName: string;
   hasPhoto: boolean;
   onSubmit: () => void;
   /** The photos. */
@@ -18,6 +20,7 @@ interface Props {
 
 export function AttemptFields({
   form: { control, getValues, setValue },
+  recipientName,
   hasPhoto,
   onSubmit,
   children,
@@ -26,6 +29,7 @@ export function AttemptFields({
     field: { value: outcome, onChange },
     fieldState,
   } = useController({ control, name: 'outcome' });
+  const personServed = useWatch({ control, name: 'personServed' });
   const line = { control, onSubmitEditing: onSubmit };
 
   // The refusal happened too, so it stays on the record.
@@ -45,6 +49,9 @@ export function AttemptFields({
           {outcome !== 'posted' && (
             <>
               <FormField {...line} name="personServed" label="Person served (optional)" autoCapitalize="words" />
+              {outcome === 'servedPersonally' && !personServed && (
+                <Chip label={`It was ${recipientName}`} onPress={() => setValue('personServed', recipientName)} />
+              )}
               <FormField
                 {...line}
                 name="capacity"

@@ -10,7 +10,7 @@ import { AttemptCard } from './AttemptCard';
 
 const PAGE = 10;
 
-/** Newest first, with what is unsent at the top. `children` come last. */
+/** Newest first, with what is unsent at the top. `children` come before them all. */
 export function AttemptSection({ job, children }: { job: JobDetail; children: ReactNode }): ReactElement {
   const queued = useQueuedAttempts(job);
   const [shown, setShown] = useState(PAGE);
@@ -18,6 +18,7 @@ export function AttemptSection({ job, children }: { job: JobDetail; children: Re
   const counted = job.attempts.filter(({ counts }) => counts);
   return (
     <Section title="Attempts">
+      {children}
       {queued.map((entry) => <PendingItem key={entry.id} entry={entry} />).reverse()}
       {job.attempts
         .slice(-shown)
@@ -38,7 +39,6 @@ export function AttemptSection({ job, children }: { job: JobDetail; children: Re
           <Text color="muted">No attempts yet.</Text>
         </Card>
       )}
-      {children}
     </Section>
   );
 }

@@ -119,7 +119,13 @@ function AttemptPage({ job, draft, movedOn }: Props): ReactElement {
         <Text variant="meta">{now}</Text>
       </Text>
       <LocationStatus capture={capture} />
-      <AttemptFields key={id} form={form} hasPhoto={attempt.hasPhoto} onSubmit={submit}>
+      <AttemptFields
+        key={id}
+        form={form}
+        recipientName={job.recipientName}
+        hasPhoto={attempt.hasPhoto}
+        onSubmit={submit}
+      >
         <AttemptPhotos job={job} attemptId={id} capture={capture} />
       </AttemptFields>
     </Screen>

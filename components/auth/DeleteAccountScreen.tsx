@@ -52,7 +52,7 @@ export function DeleteAccountScreen(): ReactElement {
                 tone="warning"
                 label={job.recipientName}
                 hint={`${job.caseNumber} · ${STATUS_LABELS[job.status]}`}
-                onPress={() => router.push(`/jobs/${job.id}`)}
+                onPress={() => router.push(`/jobs/${job.id}/affidavit`)}
               />
             ))}
           </Card>
@@ -78,7 +78,7 @@ export function DeleteAccountScreen(): ReactElement {
       )}
       <Section title="What is removed">
         <Card padded={false}>
-          <Row icon="person-outline" tone="danger" label="Your profile" hint="Name, e-mail, address and licence" />
+          <Row icon="person-outline" tone="danger" label="Your profile" hint="Name, e-mail, address and license" />
           <Row icon="key-outline" tone="danger" label="Your access" hint="Passkeys, sessions and device names" />
         </Card>
       </Section>

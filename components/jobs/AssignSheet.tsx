@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { PersonList } from '@/components/people/PersonList';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -15,6 +14,7 @@ import { useOnline } from '@/hooks/network';
 import { useMembers } from '@/hooks/people';
 import { useMe } from '@/hooks/session';
 import { ChangeFailure } from './ChangeFailure';
+import { NobodyToAssign } from './NobodyToAssign';
 
 export function AssignSheet({ job, onClose }: { job: JobDetail; onClose: () => void }): ReactElement {
   const me = useMe();
@@ -35,10 +35,6 @@ export function AssignSheet({ job, onClose }: { job: JobDetail; onClose: () => v
     const seen = failedWith(change.error, 'staleVersion') ? job : opened;
     change.mutate({ assigneeId, seen }, { onSuccess: onClose });
   }
-  function invite(): void {
-    onClose();
-    router.push('/settings/team');
-  }
 
   return (
     <Sheet
@@ -53,17 +49,7 @@ export function AssignSheet({ job, onClose }: { job: JobDetail; onClose: () => v
       <ChangeFailure error={change.error} />
       {!eligible &&
         (members.error ? <ErrorState error={members.error} onRetry={members.refetch} /> : <Skeleton count={2} />)}
-      {eligible?.length === 0 && (
-        <Notice
-          title="Nobody to assign to"
-          message={
-            me.role === 'dispatcher'
-              ? 'Invite a server to your team first.'
-              : 'You can hand jobs to your own sub-servers.'
-          }
-          action={{ label: 'Invite someone', onPress: invite }}
-        />
-      )}
+      {eligible?.length === 0 && <NobodyToAssign members={members.data!} />}
       {eligible && (
         <PersonList
           people={eligible}

@@ -70,7 +70,7 @@ function Tile({
 }): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.tile, { flexBasis: fontScale > 1.2 ? '50%' : '25%' }]}>
+    <Touchable label={label} onPress={onPress} style={[styles.tile, { flexBasis: fontScale > 1.2 ? '50%' : 72 }]}>
       <IconTile icon={icon} tone={tone} size={52} />
       <Text variant="chip" weight="medium" color="body" center>
         {label}
@@ -111,5 +111,5 @@ const styles = StyleSheet.create({
     rowGap: space.md,
     marginHorizontal: -space.sm,
   },
-  tile: { alignItems: 'center', gap: space.xs + 2, borderRadius: radius.button },
+  tile: { flexGrow: 1, alignItems: 'center', gap: space.xs + 2, borderRadius: radius.button },
 });

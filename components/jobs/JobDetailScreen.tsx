@@ -16,6 +16,7 @@ import { useJobFacts } from '@/hooks/attempts';
 import { showBanner } from '@/hooks/banner';
 import { describeFailure, useRefreshJob, useStatusAction } from '@/hooks/jobs';
 import { useOnline } from '@/hooks/network';
+import { useHasSubServers } from '@/hooks/people';
 import { useMe } from '@/hooks/session';
 import { useTimeZone } from '@/hooks/today';
 import { layOutActions } from '@/utils/jobActions';
@@ -23,6 +24,8 @@ import { ACTION_LOOK } from './actionLook';
 import { AssignSheet } from './AssignSheet';
 import { ActionBar, ActionRows, ActionTiles } from './JobActions';
 import { CaseSection, JobSummary } from './JobSummary';
+import { LateAttempts } from './LateAttempts';
+import { Setback } from './Setback';
 import { isAskedFirst, StatusDialog } from './StatusDialog';
 import { Timeline } from './Timeline';
 import { WithJob } from './WithJob';
@@ -34,7 +37,9 @@ export function JobDetailScreen(): ReactElement {
 function JobPage({ job }: { job: JobDetail }): ReactElement {
   const facts = useJobFacts(job);
   const zone = useTimeZone();
-  const { next, beside, tools, outcomes, rest, nonServedGuard } = layOutActions(useMe(), facts, useOnline());
+  const me = useMe();
+  const delegates = useHasSubServers(me);
+  const { next, beside, tools, outcomes, rest, nonServedGuard } = layOutActions(me, facts, useOnline(), delegates);
   const change = useStatusAction(job.id);
   const refresh = useRefreshJob(job.id);
   const [asking, setAsking] = useState<JobAction>();
@@ -59,6 +64,8 @@ function JobPage({ job }: { job: JobDetail }): ReactElement {
         onRefresh={() => refresh.mutate()}
         refreshing={refresh.isPending}
       >
+        <Setback job={job} />
+        <LateAttempts job={job} />
         <JobSummary job={job} />
         <ActionTiles job={job} actions={tools} onAction={act} />
         <AffidavitSection job={job} />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -95,6 +95,7 @@ export function JobForm({
       <Section title="Who and where">
         <Card>
           <FormField {...line} name="recipientName" label="Recipient name" icon="id-card-outline" />
+          <SameAsDefendant form={form} />
           <FormField
             control={control}
             name="address"
@@ -165,6 +166,17 @@ export function JobForm({
         </Card>
       </Section>
     </Screen>
+  );
+}
+
+function SameAsDefendant({ form: { control, setValue } }: { form: JobFormState }): ReactElement | null {
+  const [defendant, recipientName] = useWatch({ control, name: ['defendant', 'recipientName'] });
+  if (!defendant || recipientName) return null;
+  return (
+    <Chip
+      label="Same as the defendant"
+      onPress={() => setValue('recipientName', defendant, { shouldValidate: true })}
+    />
   );
 }
 

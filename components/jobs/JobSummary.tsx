@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Section } from '@/components/ui/Section';
@@ -9,6 +11,7 @@ import type { JobDetail } from '@/domain/job';
 import { dayIn, formatDay } from '@/domain/time';
 import type { PinPrecision } from '@/domain/vocabulary';
 import { useDistanceTo, useOwnPosition } from '@/hooks/location';
+import { useMe } from '@/hooks/session';
 import { useTimeZone, useToday } from '@/hooks/today';
 import { JobChips } from './JobChips';
 
@@ -55,6 +58,7 @@ export function JobSummary({ job }: { job: JobDetail }): ReactElement {
 
 export function CaseSection({ job }: { job: JobDetail }): ReactElement {
   const zone = useTimeZone();
+  const { role } = useMe();
   return (
     <Section title="Case">
       <Card>
@@ -72,6 +76,15 @@ export function CaseSection({ job }: { job: JobDetail }): ReactElement {
           <Fact label="Expected barcode" value={job.expectedBarcode} />
         </Pair>
         <Fact label="Documents" value={job.documents} />
+        {role === 'dispatcher' && (
+          <Button
+            label="Another recipient, same case"
+            icon="add"
+            variant="text"
+            compact
+            onPress={() => router.push(`/jobs/new?like=${job.id}`)}
+          />
+        )}
       </Card>
     </Section>
   );

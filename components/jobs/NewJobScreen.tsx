@@ -1,14 +1,15 @@
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import type { JobFormOutput } from '@/domain/job';
 import { useDraft, type Draft } from '@/hooks/drafts';
 import { useJobForm } from '@/hooks/jobForm';
-import { failedWith, useCreateJob } from '@/hooks/jobs';
+import { failedWith, heldJob, useCreateJob } from '@/hooks/jobs';
 import { useMe } from '@/hooks/session';
-import { BLANK_JOB, changedFields, type JobValues } from '@/utils/jobForm';
+import { useTimeZone } from '@/hooks/today';
+import { BLANK_JOB, changedFields, sameCaseAs, type JobValues } from '@/utils/jobForm';
 import { ChangeFailure } from './ChangeFailure';
 import { JobForm } from './JobForm';
 import { NotOffered } from './NotOffered';
@@ -20,17 +21,20 @@ interface NewJobDraft {
 }
 
 export function NewJobScreen(): ReactElement | null {
-  const draft = useDraft<NewJobDraft>('job/new');
+  const { like } = useLocalSearchParams<{ like?: string }>();
+  const zone = useTimeZone();
+  const sibling = like && heldJob(like);
+  const draft = useDraft<NewJobDraft>(like ? `job/new/${like}` : 'job/new');
   if (useMe().role !== 'dispatcher') return <NotOffered title="New job" message="Only dispatchers create jobs." />;
-  return draft.ready ? <NewJob draft={draft} /> : null;
+  return draft.ready ? <NewJob draft={draft} start={sibling ? sameCaseAs(sibling, zone) : BLANK_JOB} /> : null;
 }
 
-function NewJob({ draft }: { draft: Draft<NewJobDraft> }): ReactElement {
+function NewJob({ draft, start }: { draft: Draft<NewJobDraft>; start: JobValues }): ReactElement {
   const [id, setId] = useState(() => draft.value?.id ?? randomUUID());
   const [createdId, setCreatedId] = useState<string>();
   const create = useCreateJob(id);
-  const form = useJobForm(draft.value?.values ?? BLANK_JOB, (values) => {
-    if (create.isSuccess || changedFields(BLANK_JOB, values).length === 0) void draft.clear();
+  const form = useJobForm(draft.value?.values ?? start, (values) => {
+    if (create.isSuccess || changedFields(start, values).length === 0) void draft.clear();
     else draft.save({ id, values });
   });
 
@@ -44,7 +48,7 @@ function NewJob({ draft }: { draft: Draft<NewJobDraft> }): ReactElement {
   }
   function discard(): void {
     setId(randomUUID());
-    form.reset(BLANK_JOB);
+    form.reset(start);
   }
 
   return (

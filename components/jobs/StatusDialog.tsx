@@ -64,6 +64,13 @@ export function StatusDialog({ job, facts, action, onClose }: Props): ReactEleme
       onConfirm={confirm}
       onCancel={onClose}
     >
+      {action === 'reopen' && !job.assigneeActive && (
+        <Notice
+          tone="danger"
+          title="Nobody can sign a correction"
+          message="The signer has left the team. Unless they return, a reopened job can only be served again or cancelled."
+        />
+      )}
       {action === 'markNonServed' && warning && (
         <Notice
           tone="warning"

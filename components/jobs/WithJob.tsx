@@ -1,12 +1,12 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { JobDetail } from '@/domain/job';
 import { failedWith, useJob } from '@/hooks/jobs';
+import { JobGone } from './JobGone';
 
 interface Props {
   /** The header's title until the job is there. */
@@ -24,18 +24,7 @@ export function WithJob({ title, stay, children }: Props): ReactElement {
   if (job && (stay || !gone)) return <Fragment key={job.id}>{children(job, gone)}</Fragment>;
   return (
     <Screen header={<Header title={title} back />}>
-      {gone ? (
-        <EmptyState
-          icon="briefcase"
-          title="Job not available"
-          message="There is no such job, or it is no longer yours. Anything that you saved for it still reaches the office."
-          action={{ label: 'See your jobs', onPress: () => router.dismissTo('/') }}
-        />
-      ) : error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <Skeleton />
-      )}
+      {gone ? <JobGone id={id} /> : error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
     </Screen>
   );
 }

@@ -75,7 +75,7 @@ function ProfileForm({ draft, header }: { draft: Draft<Values>; header: ReactEle
           hint="Filed papers are public, so give a business address."
           multiline
         />
-        <FormField {...line} name="licence" label="Licence or registration" hint="Its number, and who issued it" />
+        <FormField {...line} name="licence" label="License or registration" hint="Its number, and who issued it" />
       </Card>
     </Screen>
   );

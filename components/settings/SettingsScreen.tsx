@@ -50,7 +50,7 @@ export function SettingsScreen(): ReactElement {
         </View>
         <Row
           label="Profile"
-          hint="Legal name, address and licence"
+          hint="Legal name, address and license"
           icon="person-outline"
           onPress={() => router.push('/settings/profile')}
         />

@@ -26,7 +26,7 @@ test('9. Affidavit signing', async ({ firm, open }) => {
   await expect(page.getByText('A signature needs at least 2 strokes.')).toBeVisible();
   await drawStroke(page, 160);
   await sign.click();
-  await page.getByRole('button', { name: 'Back to the job' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
 
   for (const device of [page, office]) {
     await expect(device.getByTestId('job-status')).toContainText('Completed');

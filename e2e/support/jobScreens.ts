@@ -34,3 +34,14 @@ export async function logAttemptOn(page, outcome) {
   await button(page, 'Save attempt').click();
   await statusOn(page).waitFor();
 }
+
+export const bannerOn = (page, name) => page.getByRole('alert').getByRole('button', { name });
+
+export async function fillOn(page, textByLabel) {
+  for (const [name, text] of Object.entries(textByLabel)) await page.getByRole('textbox', { name }).fill(text);
+}
+
+export async function confirmOn(page, label) {
+  await button(page.getByRole('dialog'), label).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}

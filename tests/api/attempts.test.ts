@@ -12,7 +12,7 @@ import {
 } from '../support/firm';
 import { jobAt } from '../support/jobStages';
 import { startTestServer } from '../support/server';
-import { timelineOf } from '@/domain/timeline';
+import { setbackOf, timelineOf } from '@/domain/timeline';
 
 let server, firm, dispatcher, sam;
 beforeAll(async () => {
@@ -216,6 +216,29 @@ describe('late arrivals', () => {
     await signAffidavit(firm.subServer, job);
     expect(await statusOf(job)).toBe('Completed');
   });
+
+  test('a hand-back, and no other assignment, undoes a non-serve that a late serve shows to be wrong', async () => {
+    const job = await jobAt(firm, 'assigned');
+    await assign(dispatcher, job, firm.otherServer);
+    await logAttempt(firm.otherServer, job, { outcome: 'badAddress' });
+    await act(firm.otherServer, job, 'markNonServed');
+    await firm.otherServer.post(`/jobs/${job.id}/affidavits`);
+    await expect(assign(dispatcher, job, sam)).rejects.toThrow('422');
+    await logAttempt(sam, job, SERVED);
+    await expect(assign(firm.otherServer, job, firm.otherSubServer)).rejects.toThrow('422');
+    expect(await assign(dispatcher, job, sam)).toMatchObject({ status: 'Served', assigneeId: sam.id });
+    const { facts } = await signAffidavit(sam, job);
+    expect(facts).toMatchObject({ attempts: [SERVED], firmAttempts: [{ outcome: 'badAddress' }] });
+  });
+});
+
+test('a job that is sent back says why, until it moves again', async () => {
+  const job = await jobAt(firm, 'assigned');
+  await act(sam, job, 'decline', 'Out of my county');
+  expect(setbackOf(await read(job))).toEqual({ title: 'Job declined by Sam Okafor', reason: 'Out of my county' });
+  expect(setbackOf(await assign(dispatcher, job, firm.otherServer))).toBeNull();
+  const reopened = await act(dispatcher, await jobAt(firm, 'completed'), 'reopen', 'Wrong court');
+  expect(setbackOf(reopened)).toEqual({ title: 'Job reopened by Dana Whitfield', reason: 'Wrong court' });
 });
 
 test('a decline tells the dispatchers and the server who handed the job on', async () => {

@@ -49,7 +49,7 @@ test('mailing heads the missing facts of substitute and posted service only', ()
     'Mailing of a copy',
     'Place of signing',
     'Your address',
-    'Your licence or registration',
+    'Your license or registration',
   ]);
   expect(missing(factsOf('servedPersonally')).join()).not.toMatch(/mailing/i);
   expect(missing(factsOf('posted', { mailing: { on: '2025-03-04' } }))[0]).toBe('Mailing address');

@@ -15,12 +15,12 @@ export async function lockForAction(
   tx: Tx,
   actor: Member,
   id: string,
-  action: JobAction,
+  action: JobAction | ((detail: JobDetail) => Refusal | null),
   version?: number,
 ): Promise<{ job: JobRow; detail: JobDetail }> {
   const job = await lockVisibleJob(tx, actor, id);
   const detail = await loadJobDetail(tx.db, job);
-  const refusal = refusalOf(actor, detail, action);
+  const refusal = typeof action === 'string' ? refusalOf(actor, detail, action) : action(detail);
   if (refusal?.code !== 'forbidden' && version !== undefined && version !== job.version)
     throw new AppError('staleVersion');
   throwIfRefused(refusal);

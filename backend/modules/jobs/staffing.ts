@@ -4,6 +4,7 @@ import { listCaptures } from '../captures/queries';
 import { announce } from '../notifications/announce';
 import { lockJob, recordEvents } from './history';
 import { handOver } from './workflow';
+import { dispatchersOf } from '@/backend/core/access';
 import type { Tx } from '@/backend/core/context';
 import type { UserRow } from '@/backend/core/schema';
 import { IN_THE_FIELD } from '@/domain/jobRules';
@@ -36,6 +37,8 @@ export async function releaseJobs(
     const { attempts } = await listCaptures(tx.db, id);
     const next = await recordEvents(tx, job, byUserId, handOver(job, parent?.id ?? null, attempts, 'memberLeft'));
     if (parent) await announce(tx, byUserId, next, 'assigned', [parent.id]);
+    // Leaving of one's own accord declines every job, and no dispatcher is there to see it.
+    else if (byUserId === user.id) await announce(tx, byUserId, next, 'declined', await dispatchersOf(tx.db, orgId));
   }
 }
 

@@ -8,7 +8,16 @@ import type { JobRow } from '@/backend/core/schema';
 import type { Attempt } from '@/domain/captureRecords';
 import type { HistoryEvent } from '@/domain/history';
 import type { JobDetail, StatusInput } from '@/domain/job';
-import { awaitingHandBack, canAssignTo, holdersOf, isServe, pathAfterAttempts } from '@/domain/jobRules';
+import {
+  awaitingHandBack,
+  canAssignTo,
+  canHandBack,
+  holdersOf,
+  isServe,
+  pathAfterAttempts,
+  refusalOf,
+  type Refusal,
+} from '@/domain/jobRules';
 import type { Status, StatusAction } from '@/domain/vocabulary';
 
 /** The entries that give a job to someone, or to nobody. The new holder's late attempts count from then on. */
@@ -47,7 +56,9 @@ export async function assignJob(
     .where('orgId', '=', actor.orgId)
     .returning(['id', 'role', 'active', 'parentServerId'])
     .executeTakeFirst();
-  const { job, detail } = await lockForAction(tx, actor, id, 'assign', input.version);
+  const refusal = (detail: JobDetail): Refusal | null =>
+    canHandBack(actor, detail, input.assigneeId) ? null : refusalOf(actor, detail, 'assign');
+  const { job, detail } = await lockForAction(tx, actor, id, refusal, input.version);
   if (!candidate) throw new AppError('notFound', 'There is no such person in this organization.');
   if (!canAssignTo(actor, { ...candidate, active: candidate.active === 1 }, holdersOf(detail.history))) {
     throw actor.role === 'dispatcher'

@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { Dialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
+import type { JobDetail } from '@/domain/job';
+import { awaitingHandBack, canHandBack, isOpen } from '@/domain/jobRules';
+import { countOf } from '@/domain/text';
+import { SERVED_OUTCOMES } from '@/domain/vocabulary';
+import { failedWith, useAssignJob } from '@/hooks/jobs';
+import { useMembers } from '@/hooks/people';
+import { useMe } from '@/hooks/session';
+import { ChangeFailure } from './ChangeFailure';
+
+/** Attempts that reached the office after their author had lost the job. Unseen, they get a recipient served twice. */
+export function LateAttempts({ job }: { job: JobDetail }): ReactElement {
+  const authors = [...new Set(job.attempts.map(({ byUserId }) => byUserId))].filter(
+    (id) => id !== job.assigneeId && awaitingHandBack(job.attempts, id).length > 0,
+  );
+  return <>{isOpen(job.status) && authors.map((id) => <FromAuthor key={id} job={job} authorId={id} />)}</>;
+}
+
+function FromAuthor({ job, authorId }: { job: JobDetail; authorId: string }): ReactElement {
+  const me = useMe();
+  const onTeam = useMembers().data?.some(({ id, active }) => id === authorId && active);
+  const change = useAssignJob(job.id);
+  const [asked, setAsked] = useState<JobDetail>();
+  const late = awaitingHandBack(job.attempts, authorId);
+  const served = late.some(({ outcome }) => SERVED_OUTCOMES.includes(outcome));
+  const name = job.names[authorId];
+  const attempts = countOf(late.length, 'late attempt');
+  const offered = onTeam && canHandBack(me, job, authorId);
+
+  function handBack(opened: JobDetail): void {
+    change.mutate({ assigneeId: authorId, seen: failedWith(change.error, 'staleVersion') ? job : opened });
+  }
+
+  return (
+    <>
+      <Notice
+        tone={served ? 'danger' : 'warning'}
+        icon="time"
+        title={served ? `${name} reports having served this job` : `${attempts} by ${name}`}
+        message="This arrived after the job was taken from them. It counts only if a dispatcher hands the job back."
+        action={offered ? { label: 'Hand back', onPress: () => setAsked(job) } : undefined}
+      />
+      {asked && (
+        <Dialog
+          visible
+          icon="return-up-back"
+          title={`Hand back to ${name}?`}
+          message={`Their ${attempts} will count.${job.assigneeName ? ` ${job.assigneeName} loses the job, and is told.` : ''}`}
+          confirmLabel="Hand back"
+          cancelLabel="Not now"
+          loading={change.isPending}
+          onConfirm={() => handBack(asked)}
+          onCancel={() => setAsked(undefined)}
+        >
+          <ChangeFailure error={change.error} />
+        </Dialog>
+      )}
+    </>
+  );
+}
