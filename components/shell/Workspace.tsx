@@ -1,15 +1,15 @@
 import { Stack } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { areaOf, useAdmittedArea, useGuard } from '@/hooks/guard';
 import { useIsWide } from '@/hooks/layout';
-import { useOutboxRuntime } from '@/hooks/queue';
 import { useSession } from '@/hooks/session';
 import { makeStyles } from '@/hooks/theme';
 import { Banners } from './Banners';
 import { signedIn } from './signedIn';
 import { StatusStrips } from './StatusStrips';
 
+const OutboxRuntime = signedIn('OutboxRuntime');
 const Rail = signedIn('Rail');
 const ListPane = signedIn('ListPane');
 const MemberServices = signedIn('MemberServices');
@@ -30,8 +30,15 @@ function Admission({ route, children }: { route: string; children: ReactNode }):
 /** Its own component, so that a change of page does not draw the whole workspace again. */
 function Guard(): null {
   useGuard();
-  useOutboxRuntime();
   return null;
+}
+
+/** The queue starts with the first user and stays, since it also has work to do when they leave. */
+function Sending(): ReactElement | null {
+  const { user, lapsed } = useSession();
+  const [needed, setNeeded] = useState(false);
+  if (!needed && (user || lapsed)) setNeeded(true);
+  return needed ? <OutboxRuntime /> : null;
 }
 
 export function Workspace(): ReactElement {
@@ -53,6 +60,7 @@ export function Workspace(): ReactElement {
         </View>
       </StatusStrips>
       <Guard />
+      <Sending />
       {working && <MemberServices />}
       <Banners />
     </KeyboardAvoidingView>

@@ -1,0 +1,6 @@
+import { useOutboxRuntime } from '@/hooks/queue';
+
+export function OutboxRuntime(): null {
+  useOutboxRuntime();
+  return null;
+}
