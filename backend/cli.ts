@@ -15,11 +15,13 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
 
 const USAGE = `Usage: process-server-job <command>
 
-  serve                                    Serve the API and the web app
-  demo                                     Serve a sample firm from a throwaway folder
-  backup FILE                              Write the database, files and keys to FILE
-  restore FILE                             Fill an empty database and file store from FILE
-  verify PACKET.zip [--key FINGERPRINT]    Check a proof packet, offline`;
+  serve                  Serve the API and the web app
+  demo                   Serve a sample firm from a throwaway folder
+  backup FILE            Write the database, files and keys to FILE
+  restore FILE           Fill an empty database and file store from FILE
+  verify PACKET.zip      Check a proof packet, offline
+    --key FINGERPRINT    Also against the server key on an affidavit
+    --history HASH       Also against the history entry on an affidavit`;
 
 const [name = '', ...args] = process.argv.slice(2);
 if (Object.hasOwn(COMMANDS, name)) {

@@ -16,7 +16,8 @@ export function formatPosition(capture: Pick<LocationRecord, 'lat' | 'lng' | 'ac
 export type LabelledFact = [label: string, value: string | null];
 
 export function captureFacts(capture: LocationRecord, zone: string): LabelledFact[] {
-  const exactly = (moment: string): string => `${formatMoment(moment, zone)} (${moment.slice(11, 19)} UTC)`;
+  const exactly = (moment: string): string =>
+    `${formatMoment(moment, zone)} (${moment.slice(0, 10)} ${moment.slice(11, 19)} UTC)`;
   return [
     ['Captured by', capture.byName],
     ['Device', capture.deviceName],

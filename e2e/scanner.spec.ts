@@ -43,6 +43,15 @@ test('offline from a cold start, it asks for a retry, picks the expected code of
   await expect(page.getByText('No more scans')).toBeVisible();
 });
 
+test('a scan under way when the job is cancelled is finished, and arrives late', async ({ firm, open, scan }) => {
+  const { job, page, stored } = await openScanner({ firm, open }, { expectedBarcode: 'ABC123' });
+  await scan(page, await sheetWith(['XYZ999']));
+  await expect(page.getByRole('dialog', { name: 'Mismatch' })).toBeVisible();
+  await Promise.all([page.waitForResponse(`**/jobs/${job.id}`), act(firm.dispatcher, job, 'cancel')]);
+  await page.getByRole('button', { name: 'Confirm mismatch' }).click();
+  await expect.poll(stored).toMatchObject([{ code: 'XYZ999', late: true }]);
+});
+
 test('with no expected code a scan is Recorded, whatever its characters', async ({ firm, open, scan }) => {
   const { page, stored, expectResult } = await openScanner({ firm, open });
   const codes = ['<img src=x onerror=alert(1)> "Иванов" 李 😀', 'ANSI\u001e636\u0000\r\nDL'];

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { LocationRecord } from '@/domain/captureRecords';
-import { distanceM, exactPinOf, pointOf, type Pinned } from '@/domain/geo';
+import { distanceM, pointOf, type Pinned, type Point } from '@/domain/geo';
 import { formatAge } from '@/domain/time';
 import { locateMe, ownPositionStore, watchPermission, type OwnPosition } from '@/services/location';
 import { formatDistance, unitFor } from '@/services/location/distance';
@@ -43,7 +43,7 @@ export function useDistanceTo(job: Pinned): string {
   return `${job.pinPrecision === 'manual' ? '' : '~'}${localDistance(distanceM(fix, pin))}`;
 }
 
-export function distanceFromAddress(job: Pinned, capture: Pick<LocationRecord, 'lat' | 'lng'>): string | null {
-  const [door, stood] = [exactPinOf(job), pointOf(capture)];
+export function distanceFromAddress(door: Point | null, capture: Pick<LocationRecord, 'lat' | 'lng'>): string | null {
+  const stood = pointOf(capture);
   return door && stood && localDistance(distanceM(door, stood));
 }

@@ -15,8 +15,8 @@ export interface Covered {
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
-/** Room for a pin at the edge of what is framed. */
-const FRAME_MARGIN = 64;
+/** Keeps a pin at the edge of what is framed clear of the map's buttons. */
+const FRAME_MARGIN = 80;
 const LAST_LATITUDE = 85.0511;
 const DEGREE = Math.PI / 180;
 

@@ -7,7 +7,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, space, TOUCH } from '@/constants/theme';
 import { formatPosition } from '@/domain/captureFacts';
 import type { LocationRecord } from '@/domain/captureRecords';
-import { pointOf, type Pinned } from '@/domain/geo';
+import { doorOf } from '@/domain/door';
+import { pointOf } from '@/domain/geo';
+import type { JobDetail } from '@/domain/job';
 import { formatMoment } from '@/domain/time';
 import { distanceFromAddress } from '@/hooks/location';
 import { makeStyles } from '@/hooks/theme';
@@ -17,8 +19,8 @@ import { FlagNotes } from './FlagNotes';
 import { MapThumbnail } from './MapThumbnail';
 
 interface Props {
-  /** Null where the viewer may no longer see the job. */
-  job: Pinned | null;
+  /** Without it, no distance from the address is shown. */
+  job?: JobDetail;
   capture: LocationRecord;
 }
 
@@ -29,7 +31,8 @@ export function CaptureDetails({ job, capture }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const point = pointOf(capture);
   const position = formatPosition(capture);
-  const distance = job && distanceFromAddress(job, capture);
+  const door = job ? doorOf(job, capture) : null;
+  const distance = distanceFromAddress(door, capture);
   return (
     <View style={styles.details}>
       <Touchable onPress={() => setOpen(true)} accessibilityHint="Opens the location record" style={styles.summary}>
@@ -49,7 +52,7 @@ export function CaptureDetails({ job, capture }: Props): ReactElement {
         <Icon name="chevron-forward" size={18} />
       </Touchable>
       <FlagNotes capture={capture} />
-      <CaptureSheet job={job} capture={capture} zone={zone} visible={open} onClose={() => setOpen(false)} />
+      <CaptureSheet door={door} capture={capture} zone={zone} visible={open} onClose={() => setOpen(false)} />
     </View>
   );
 }

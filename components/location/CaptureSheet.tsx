@@ -8,7 +8,7 @@ import { space } from '@/constants/theme';
 import { captureFacts } from '@/domain/captureFacts';
 import type { LocationRecord } from '@/domain/captureRecords';
 import { formatAccuracy } from '@/domain/flags';
-import { exactPinOf, formatPoint, pointOf, type Pinned } from '@/domain/geo';
+import { formatPoint, pointOf, type Point } from '@/domain/geo';
 import { formatMoment } from '@/domain/time';
 import { distanceFromAddress, isPoor } from '@/hooks/location';
 import { CLOSE_UP_M, CloseUp } from './CloseUp';
@@ -16,12 +16,12 @@ import { FlagNotes } from './FlagNotes';
 import { StatTiles, type Stat } from './StatTiles';
 
 interface Shown {
-  job: Pinned | null;
+  door: Point | null;
   capture: LocationRecord;
   zone: string;
 }
 
-function statsOf({ job, capture }: Shown): Stat[] {
+function statsOf({ door, capture }: Shown): Stat[] {
   const { accuracyM, deviceId, flags } = capture;
   return [
     {
@@ -36,15 +36,14 @@ function statsOf({ job, capture }: Shown): Stat[] {
       value: deviceId ? 'Valid' : flags.includes('unsigned') ? 'None' : 'Not valid',
       tone: deviceId ? 'success' : 'warning',
     },
-    { icon: 'home', label: 'From the address', value: job && distanceFromAddress(job, capture) },
+    { icon: 'home', label: 'From the address', value: distanceFromAddress(door, capture) },
   ];
 }
 
-function Maps({ job, capture }: Shown): ReactElement | null {
+function Maps({ door, capture }: Shown): ReactElement | null {
   const { accuracyM, byName } = capture;
   const at = pointOf(capture);
   if (!at) return null;
-  const door = job && exactPinOf(job);
   const pins: MapPin[] = [{ ...at, id: 'capture', label: byName, icon: 'person' }];
   if (door) pins.unshift({ ...door, id: 'door', label: 'The address', tone: 'success' });
   return (

@@ -38,7 +38,7 @@ function RecordCard({ record }: { record: OwnLocation }): ReactElement {
         onPress={job ? () => router.push(`/jobs/${jobId}`) : undefined}
       />
       <View style={styles.details}>
-        <CaptureDetails job={job} capture={record} />
+        <CaptureDetails capture={record} />
         <Fact label="Position stored in the photo, unverified" value={inPhoto && formatPoint(inPhoto)} />
       </View>
     </Card>

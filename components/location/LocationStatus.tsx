@@ -4,7 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
-import { radius, space, type Tone } from '@/constants/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, space, TOUCH, type Tone } from '@/constants/theme';
 import { formatAccuracy } from '@/domain/flags';
 import { formatPoint } from '@/domain/geo';
 import { LIMITS } from '@/domain/limits';
@@ -13,6 +14,8 @@ import { isPoor, useLocationPermission } from '@/hooks/location';
 import { makeStyles, useTheme } from '@/hooks/theme';
 import type { OwnPosition } from '@/services/location';
 import { approximateProblem, problemOf, WHY_LOCATION, type Problem } from './problems';
+
+const ICON = 22;
 
 interface Look extends Problem {
   tone: Tone;
@@ -67,7 +70,7 @@ function lookOf(state: Capture['state'], permission: OwnPosition['permission']):
   }
 }
 
-/** The live state of a capture's position, with the way out of each problem. `compact` is for over a camera. */
+/** The live state of a capture's position, with the way out of each problem. `compact`, over a camera, folds. */
 export function LocationStatus({
   capture,
   compact = false,
@@ -80,10 +83,14 @@ export function LocationStatus({
   const { state } = capture;
   const look = lookOf(state, useLocationPermission());
   const [explaining, setExplaining] = useState(false);
+  const [toggled, setToggled] = useState<{ phase: string; open: boolean }>();
   if (!look) return null;
 
   const { color, fill, edge } = theme.tint(look.tone);
-  const failed = state.phase === 'failed';
+  const { phase } = state;
+  const failed = phase === 'failed';
+  const folds = compact && look.retryLabel !== undefined;
+  const open = folds ? (toggled?.phase === phase ? toggled.open : phase === 'asking') : !compact;
   const action = (label: string, onPress: () => void, variant: 'outline' | 'text' = 'text'): ReactNode => (
     <Button label={label} onPress={onPress} variant={variant} compact />
   );
@@ -97,22 +104,32 @@ export function LocationStatus({
           <Text weight="semiBold" color={look.tone}>
             {look.title}
           </Text>
-          {(!compact || look.retryLabel) && (
+          {open && (
             <Text variant="meta" color="body">
               {look.message}
             </Text>
           )}
         </View>
+        {folds && (
+          <Touchable
+            label="Location details"
+            aria-expanded={open}
+            onPress={() => setToggled({ phase, open: !open })}
+            style={styles.fold}
+          >
+            <Icon name={open ? 'chevron-up' : 'chevron-down'} color={look.tone} />
+          </Touchable>
+        )}
       </View>
-      {(look.retryLabel || state.waiting > 0) && (
+      {((open && look.retryLabel) || state.waiting > 0) && (
         <View style={styles.actions}>
-          {look.retryLabel && action(look.retryLabel, capture.retry, 'outline')}
-          {look.settings && action(look.settings.label, look.settings.onPress)}
-          {failed && !explaining && action('Add an explanation', () => setExplaining(true))}
+          {open && look.retryLabel && action(look.retryLabel, capture.retry, 'outline')}
+          {open && look.settings && action(look.settings.label, look.settings.onPress)}
+          {open && failed && !explaining && action('Add an explanation', () => setExplaining(true))}
           {state.waiting > 0 && action('Save without location', capture.skip, 'outline')}
         </View>
       )}
-      {failed && explaining && (
+      {open && failed && explaining && (
         <Input
           label="Why is there no location? (optional)"
           value={state.explanation}
@@ -128,7 +145,8 @@ export function LocationStatus({
 const useStyles = makeStyles(() => ({
   panel: { gap: space.sm, padding: space.md, borderWidth: 1, borderRadius: radius.button },
   line: { flexDirection: 'row', gap: space.md },
-  icon: { width: 22, height: 22, alignItems: 'center', justifyContent: 'center' },
+  icon: { width: ICON, height: ICON, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1 },
+  fold: { width: TOUCH, height: TOUCH, margin: (ICON - TOUCH) / 2, alignItems: 'center', justifyContent: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 }));

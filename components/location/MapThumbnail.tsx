@@ -6,7 +6,7 @@ import { TILE_POINTS, tileKey } from '@/domain/tiles';
 import { useOnline } from '@/hooks/network';
 import { useSession } from '@/hooks/session';
 import { makeStyles, useTheme } from '@/hooks/theme';
-import { clampZoom } from '@/utils/mapCamera';
+import { clampZoom, shareDown } from '@/utils/mapCamera';
 import { FixMark } from './FixMark';
 
 const THUMBNAIL_SIDE = 64;
@@ -27,9 +27,7 @@ export function MapThumbnail({ at, accuracyM }: { at: Point; accuracyM: number }
   const z = clampZoom(Math.floor(Math.log2(THUMBNAIL_SIDE / 2 / reachAtZoomZero)));
   const across = 2 ** z;
   const left = Math.round((at.lng / 360 + 0.5) * across * TILE_POINTS - THUMBNAIL_SIDE / 2);
-  const top = Math.round(
-    (0.5 - Math.asinh(Math.tan(latitude)) / (2 * Math.PI)) * across * TILE_POINTS - THUMBNAIL_SIDE / 2,
-  );
+  const top = Math.round(shareDown(at.lat) * across * TILE_POINTS - THUMBNAIL_SIDE / 2);
   const shown = online ? tilesFrom(left).flatMap((x) => tilesFrom(top).map((y) => ({ z, x, y }))) : [];
   return (
     <View aria-hidden testID="map-thumbnail" style={styles.frame}>

@@ -89,7 +89,7 @@ export function MapEngine({ scene, camera, size, covered, onEvent }: EngineProps
           key={marker.id}
           coordinate={{ latitude: marker.lat, longitude: marker.lng }}
           centerOffset={{ x: 0, y: marker.shape === 'pin' ? -POINTER_LIFT : 0 }}
-          zIndex={marker.shape === 'own' ? 1 : 0}
+          zIndex={marker.shape === 'own' ? 0 : 1}
           accessible
           accessibilityRole={marker.pressable ? 'button' : 'image'}
           accessibilityLabel={marker.label}

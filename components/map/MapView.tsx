@@ -33,6 +33,8 @@ interface Props extends MapContent {
 }
 
 const UNCOVERED = { top: 0, bottom: 0 };
+/** With less height than this in the clear, the buttons lie in a row. */
+const COLUMN_ROOM = 260;
 const CONTIGUOUS_US = [
   { lat: 47, lng: -117 },
   { lat: 28, lng: -75 },
@@ -93,7 +95,7 @@ function SizedMap({ ref, size, covered = UNCOVERED, ...props }: Props & { size: 
       <MapEngine scene={scene} camera={chosen ?? framed} size={size} covered={covered} onEvent={onEvent} />
       <View style={[styles.corner, { bottom: covered.bottom }]}>
         {!still && (
-          <View style={styles.controls}>
+          <View style={[styles.controls, size.height - covered.top - covered.bottom < COLUMN_ROOM && styles.row]}>
             <IconButton icon="add" label="Zoom in" onPress={() => zoomBy(1)} />
             <IconButton icon="remove" label="Zoom out" onPress={() => zoomBy(-1)} />
             {props.controls}
@@ -113,6 +115,7 @@ const useStyles = makeStyles((t) => ({
   still: { height: 160, borderRadius: radius.input, borderWidth: 1, borderColor: t.colors.edge, pointerEvents: 'none' },
   corner: { position: 'absolute', left: 0, right: 0, alignItems: 'flex-end', pointerEvents: 'box-none' },
   controls: { gap: space.sm, marginRight: space.lg, marginBottom: space.xs },
+  row: { flexDirection: 'row' },
   attribution: {
     margin: space.xs,
     paddingHorizontal: space.xs,

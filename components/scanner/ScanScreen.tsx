@@ -7,7 +7,6 @@ import { LocationStatus } from '@/components/location/LocationStatus';
 import { Decoder } from '@/components/scanner/Decoder';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { radius, space, TOUCH } from '@/constants/theme';
@@ -41,11 +40,12 @@ function ScanPage({ job, gone }: { job: JobDetail; gone: boolean }): ReactElemen
   const jobPage = `/jobs/${job.id}` as const;
   const leave = useGoBack(jobPage);
   // A scan under way when the job closes is finished, and arrives late.
-  const [offered] = useState(!gone && !refusalOf(me, job, 'scan'));
+  const [begun, setBegun] = useState(false);
+  const offered = begun || (!gone && !refusalOf(me, job, 'scan'));
   return (
     <Screen scroll={!offered} header={<Header title="Scan document" subtitle={job.recipientName} back={jobPage} />}>
       {offered ? (
-        <ScanCamera job={job} onDone={leave} />
+        <ScanCamera job={job} onBegin={() => setBegun(true)} onDone={leave} />
       ) : (
         <EmptyState
           icon="lock-closed"
@@ -58,24 +58,42 @@ function ScanPage({ job, gone }: { job: JobDetail; gone: boolean }): ReactElemen
   );
 }
 
-function ScanCamera({ job, onDone }: { job: JobDetail; onDone: () => void }): ReactElement {
+interface CameraProps {
+  job: JobDetail;
+  onBegin: () => void;
+  onDone: () => void;
+}
+
+function ScanCamera({ job, onBegin, onDone }: CameraProps): ReactElement {
   const styles = useStyles();
   const decoder = useRef<{ read: ReadCodes }>(null);
   const capture = useCapture(job);
   const scanner = useScanner(capture, job.expectedBarcode, (uri) => decoder.current?.read(uri) ?? Promise.resolve([]));
   const { showing } = scanner;
+  const retry = (showing === 'noCode' || showing === 'readerFailed') && RETRIES[showing];
+  const aim = job.expectedBarcode ? `Expecting ${job.expectedBarcode}` : 'Point at the barcode';
+
+  function onShutter(): void {
+    onBegin();
+    scanner.onShutter();
+  }
+
   return (
     <View style={styles.page}>
       <Decoder ref={decoder} />
       {useIsFocused() && (
-        <Camera shutterLabel="Scan" onShutter={scanner.onShutter} onShot={scanner.onShot}>
+        <Camera shutterLabel="Scan" onShutter={onShutter} onShot={scanner.onShot}>
           <View style={styles.overlay}>
             <LocationStatus capture={capture} compact />
-            {(showing === 'noCode' || showing === 'readerFailed') && <Notice tone="warning" {...RETRIES[showing]} />}
           </View>
-          <View style={styles.hint}>
-            <Text variant="meta" color="onColor" center numberOfLines={2}>
-              {job.expectedBarcode ? `Expecting ${job.expectedBarcode}` : 'Point at the barcode'}
+          <View role="status" style={[styles.hint, retry && styles.retry]}>
+            {retry && (
+              <Text weight="semiBold" color="warning" center>
+                {retry.title}
+              </Text>
+            )}
+            <Text variant="meta" color={retry ? 'body' : 'onColor'} center numberOfLines={retry ? undefined : 2}>
+              {retry ? retry.message : aim}
             </Text>
           </View>
         </Camera>
@@ -87,7 +105,7 @@ function ScanCamera({ job, onDone }: { job: JobDetail; onDone: () => void }): Re
 
 const useStyles = makeStyles((t) => ({
   page: { flex: 1, marginTop: -radius.header, paddingTop: radius.header, backgroundColor: t.colors.black },
-  overlay: { flex: 1, width: '100%', maxWidth: 480, alignSelf: 'center', gap: space.sm, padding: space.lg },
+  overlay: { flex: 1, zIndex: 1, width: '100%', maxWidth: 480, alignSelf: 'center', padding: space.lg },
   hint: {
     alignSelf: 'center',
     marginBottom: space.section,
@@ -98,4 +116,5 @@ const useStyles = makeStyles((t) => ({
     borderRadius: radius.input,
     backgroundColor: t.colors.scrim,
   },
+  retry: { backgroundColor: t.tint('warning').fill },
 }));

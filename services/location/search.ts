@@ -8,6 +8,8 @@ export const DEADLINE_MS = 15_000;
 const EXACT_M = 20;
 const MOST_READINGS = 8;
 const IN_STEP_MS = 2000;
+/** An older reading, which only a browser is allowed, stands just until there is a newer one. */
+const LIVE_MS = 15_000;
 
 export interface Fix extends Reading {
   approximate: boolean;
@@ -40,6 +42,8 @@ export interface Search {
 
 export const isPoor = ({ accuracyM }: Pick<Reading, 'accuracyM'>): boolean => (accuracyM ?? 0) > LIMITS.goodAccuracyM;
 
+const radiusOf = ({ accuracyM }: Reading): number => accuracyM ?? Infinity;
+
 /** iOS marks a reading that it could not make with a negative accuracy. */
 function isPossible({ lat, lng, accuracyM, at }: Reading): boolean {
   const accuracy = accuracyM ?? 0;
@@ -62,6 +66,7 @@ function freshnessTest(sensor: Sensor): (reading: Reading) => boolean {
 
 export function startSearch(sensor: Sensor, { prompt, onState, onPermission, onLateAnswer }: SearchOptions): Search {
   const isFresh = freshnessTest(sensor);
+  const isDated = ({ at, heldSince }: Fix): boolean => !sensor.hasOwnClock && heldSince - at > LIVE_MS;
   let best: Fix | null = null;
   let readings = 0;
   let over = false;
@@ -93,10 +98,9 @@ export function startSearch(sensor: Sensor, { prompt, onState, onPermission, onL
   function take(reading: Reading, approximate: boolean): void {
     if (over || !isPossible(reading) || !isFresh(reading)) return;
     readings += 1;
-    if (!best || (reading.accuracyM ?? Infinity) <= (best.accuracyM ?? Infinity)) {
-      best = { ...reading, approximate, heldSince: Date.now() };
-    }
-    const improving = !approximate && readings < MOST_READINGS && (best.accuracyM ?? Infinity) > EXACT_M;
+    const fix = { ...reading, approximate, heldSince: Date.now() };
+    if (!best || (isDated(fix) || isDated(best) ? fix.at > best.at : radiusOf(fix) <= radiusOf(best))) best = fix;
+    const improving = !approximate && readings < MOST_READINGS && (radiusOf(best) > EXACT_M || isDated(best));
     (improving ? onState : end)({ phase: 'fixed', fix: best, improving });
   }
 

@@ -45,7 +45,7 @@ export const sensor: Sensor = {
   },
 
   // A browser that was asked for nothing cached may still date its answer from its last Wi-Fi scan.
-  maxAgeMs: 4 * 60_000,
+  maxAgeMs: 2 * 60_000,
   hasOwnClock: false,
   openSettings: null,
 };

@@ -122,6 +122,28 @@ test('a job with nothing on it yet has a packet that verifies', async () => {
   expect((await packetOf(await createJob(firm.dispatcher, { caseNumber: '№ "7"/ü' }))).faults).toEqual([]);
 });
 
+test('distance from the pin is given only for what was captured for the pin’s address', async () => {
+  const job = await assignedJob(firm);
+  const shotEarlier = new Date(Date.now() - 60_000).toISOString();
+  const first = await phone.attempt(job);
+  await phone.scan(job);
+  const { version } = await firm.dispatcher.get(`/jobs/${job.id}`);
+  const moved = await firm.dispatcher.patch(`/jobs/${job.id}`, { address: '24 Beacon St, Boston, MA 02133', version });
+  await firm.dispatcher.post(`/jobs/${job.id}/pin`, { lat: 42.3588, lng: -71.0638, version: moved.version });
+  await phone.evidence(job, photo, { at: shotEarlier });
+  await phone.evidence(job, photo, { attemptId: first.id });
+  await phone.attempt(job, { address: job.address });
+  await phone.attempt(job, { lat: 42.3589, lng: -71.0638 });
+  await phone.scan(job, { lat: 42.359, lng: -71.0638 });
+  expect((await packetOf(job)).summary.match(/(?<=From the job’s pin<\/th><td>)[^<]+/g)).toEqual(['11 m', '22 m']);
+});
+
+test('an evening capture gives the next day’s date with its UTC time', async () => {
+  const job = await assignedJob(firm);
+  await phone.attempt(job, { at: '2026-03-03T02:10:09.000Z' });
+  expect((await packetOf(job)).summary).toMatch(/Mar 2, 2026, 9:10\sPM EST \(2026-03-03 02:10:09 UTC\)/);
+});
+
 test('a signature that failed on arrival, a late arrival and a picture that cannot be drawn are reported, not faults', async () => {
   const job = await assignedJob(firm);
   await firm.server.post(`/jobs/${job.id}/attempts`, { ...phone.signed('attempt', job, { outcome: 'other' }), lat: 1 });

@@ -13,16 +13,23 @@ const world = withServer();
 // Hermes has no global crypto, and signing must do without it.
 Object.defineProperty(globalThis, 'crypto', { value: undefined });
 
-let job, timers;
+const realSetTimeout = setTimeout;
+let job;
+/** Brings forward the newest 15 s timer, which is the saved capture's. */
+let reachDeadline;
 
 beforeEach(async () => {
   const user = await addMember(world.server, world.firm.dispatcher, 'server', 'Sam Okafor');
   world.firm.server = user;
   job = await assignedJob(world.firm);
   await phone.signIn(world.server, user);
-  timers = jest.spyOn(globalThis, 'setTimeout');
+  // Not a spy, which Testing Library would take for fake timers.
+  globalThis.setTimeout = ((run, ms, ...rest) => {
+    if (ms === 15_000) reachDeadline = run;
+    return realSetTimeout(run, ms, ...rest);
+  }) as any;
 });
-afterEach(() => timers.mockRestore());
+afterEach(() => void (globalThis.setTimeout = realSetTimeout));
 
 const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
 
@@ -40,9 +47,6 @@ async function report(reading?) {
   await until(positioning.isOn);
   positioning.report(reading);
 }
-
-/** Brings forward the newest 15 s timer, which is the saved capture's. */
-const reachDeadline = () => timers.mock.calls.findLast(([, ms]) => ms === 15_000)[0]();
 
 async function arrived(kind = 'attempts', count = 1) {
   return until(async () => {

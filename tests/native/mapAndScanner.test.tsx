@@ -44,7 +44,7 @@ test('offline, a mismatch is saved once confirmed, also when the system has ende
   media.scene = await cornersPicture();
   await phone.signIn(world.server, world.firm.server);
   phone.renderApp(`/jobs/${job.id}/scan`);
-  const first = await until(() => loadedPage('ZXing'));
+  const first = await until(() => loadedPage('zxing'));
   first.post(PAGE_READY);
   await phone.goOffline();
 
@@ -52,8 +52,8 @@ test('offline, a mismatch is saved once confirmed, also when the system has ende
   fireEvent.press(await screen.findByRole('button', { name: 'Scan', disabled: false }));
   await until(() => isAsked(first));
   first.props.onRenderProcessGone();
-  await until(() => loadedPage('ZXing') !== first);
-  const second = loadedPage('ZXing');
+  await until(() => loadedPage('zxing') !== first);
+  const second = loadedPage('zxing');
   second.post(PAGE_READY);
   expect(isAsked(second)).toBe(true);
   second.post({ id: 1, found: [{ code: 'XYZ999', format: 'Code 128' }] });

@@ -37,6 +37,15 @@ describe('a search', () => {
     expect([state(), watches.size]).toMatchObject([{ cause: 'timedOut' }, 0]);
   });
 
+  test('lets a browser’s older answer stand only until a live one comes, however much vaguer', async () => {
+    const { report, state } = await opened({ maxAgeMs: 120_000 });
+    report({ lat: 40, accuracyM: 5, ageMs: 90_000 });
+    expect(state()).toMatchObject({ fix: { lat: 40 }, improving: true });
+    report({ lat: 41, accuracyM: 60 });
+    report({ lat: 40, accuracyM: 5, ageMs: 90_000 });
+    expect(state()).toMatchObject({ fix: { lat: 41 } });
+  });
+
   test('takes live readings that carry the satellites’ time when the device’s clock is two hours off', async () => {
     const { report, locator } = await opened({ hasOwnClock: true });
     report({ ageMs: 7_200_000 });

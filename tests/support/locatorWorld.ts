@@ -4,7 +4,12 @@ import { createLocator } from '@/services/location/locator';
 
 export const pass = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
 
-export function locatorWorld({ permission = 'granted', servicesOn = true, hasOwnClock = false } = {}) {
+export function locatorWorld({
+  permission = 'granted',
+  servicesOn = true,
+  hasOwnClock = false,
+  maxAgeMs = 15_000,
+} = {}) {
   const watches = new Set<any>();
   const listeners = new Set<(inForeground) => void>();
   const prompts = [];
@@ -18,7 +23,7 @@ export function locatorWorld({ permission = 'granted', servicesOn = true, hasOwn
       watches.add(watch);
       return () => void watches.delete(watch);
     },
-    maxAgeMs: 15_000,
+    maxAgeMs,
     hasOwnClock,
   };
 

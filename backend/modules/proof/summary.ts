@@ -3,6 +3,7 @@ import { affidavitPath, originalPath, stampedPath, type Hashes } from './format'
 import type { Snapshot } from './snapshot';
 import { captureFacts, type LabelledFact } from '@/domain/captureFacts';
 import type { Attempt, Evidence, LocationRecord, Scan } from '@/domain/captureRecords';
+import { doorOf } from '@/domain/door';
 import { hasStamp, SOURCE_LABELS, titleOf, verbFor } from '@/domain/evidence';
 import { describeFlags } from '@/domain/flags';
 import { distanceM, exactPinOf, formatPoint, pointOf } from '@/domain/geo';
@@ -50,7 +51,7 @@ const link = (path: string): string => `<p><a href="${escape(path)}">${escape(pa
 const article = (title: string, body: string): string => `<article><h3>${escape(title)}</h3>\n${body}</article>`;
 
 function capture(page: Page, item: LocationRecord, title: string, facts: LabelledFact[], more = ''): string {
-  const [door, stood] = [exactPinOf(page.job), pointOf(item)];
+  const [door, stood] = [doorOf(page.job, item), pointOf(item)];
   const body = table([
     ...facts,
     ...captureFacts(item, page.organization.timeZone),

@@ -47,21 +47,21 @@ div.leaflet-container {
 }
 
 .marker-pin {
-  top: -42px;
+  top: -44px;
 }
 
 .marker-pin::before {
   content: '';
-  top: 30px;
-  left: 17px;
-  width: 10px;
-  height: 10px;
-  background: var(--ring);
-  box-shadow: 1px 1px 3px var(--shadow);
-  transform: rotate(45deg);
+  top: 27px;
+  left: 15px;
+  width: 14px;
+  height: 14px;
+  background: var(--fill);
+  transform: scaleX(0.7) rotate(45deg);
 }
 
-.marker-approximate::before {
+.marker-approximate::before,
+.marker-own::before {
   content: '';
   inset: 0;
   border-radius: 50%;
@@ -78,6 +78,10 @@ div.leaflet-container {
     system-ui,
     sans-serif;
   font-synthesis: none;
+}
+
+.marker-own::before {
+  inset: -8px;
 }
 
 .marker-own span {

@@ -33,7 +33,7 @@ export function markersOn(map: L.Map, onPress: (id: string) => void): (markers: 
         icon: L.divIcon({ html: elementOf(marker), className: '', iconSize: [0, 0] }),
         interactive: marker.pressable,
         keyboard: false,
-        zIndexOffset: marker.shape === 'own' ? 1000 : 0,
+        zIndexOffset: marker.shape === 'own' ? -1000 : 0,
       });
       shown.set(key, layer.on('click', () => onPress(marker.id)).addTo(map));
     }
