@@ -12,7 +12,6 @@ import { outbox, outboxStore, type OutboxNews } from '@/services/queue';
 import type { OutboxEntry } from '@/services/queue/entry';
 import type { QueueView } from '@/services/queue/machine';
 import { sessionStore } from '@/services/session';
-import { titleOf } from '@/utils/outbox';
 
 export { outbox };
 
@@ -53,14 +52,15 @@ export function useKeptFileUri(path: string | undefined): string | null {
   return found && found.path === path ? found.uri : null;
 }
 
-function showNews(news: OutboxNews): void {
-  const onPress = (): void => router.push('/outbox');
-  const what = [titleOf(news.entry), news.entry.jobLabel].filter(Boolean).join(' · ');
-  showBanner(
-    news.type === 'failed'
-      ? { tone: 'danger', title: 'An item was not sent', detail: `${what}. It is kept in the Outbox.`, onPress }
-      : { tone: 'warning', title: 'Stored as a late arrival', detail: `${what}. The office has been told.`, onPress },
-  );
+const NEWS = {
+  failed: { tone: 'danger', title: 'An item was not sent', detail: 'It is kept in the Outbox.' },
+  late: { tone: 'warning', title: 'Stored as a late arrival', detail: 'The office has been told.' },
+} as const;
+
+/** Names the job and not the item, so that a job's twenty photos make one banner. */
+function showNews({ type, entry }: OutboxNews): void {
+  const detail = `${NEWS[type].detail}\n${entry.jobLabel}`.trim();
+  showBanner({ ...NEWS[type], detail, onPress: () => router.navigate('/outbox') });
 }
 
 /** For the root layout: sends on reconnecting, on coming to the front and, where the system allows, in the background. */

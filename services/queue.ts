@@ -22,7 +22,10 @@ import { session, sessionStore } from './session';
 export const outboxStore = createStore<QueueView>(() => EMPTY_VIEW);
 
 /** What the user should hear of wherever they are in the app. */
-export type OutboxNews = { entry: StoredEntry } & ({ type: 'failed'; reason: string } | { type: 'late' });
+export interface OutboxNews {
+  type: 'failed' | 'late';
+  entry: StoredEntry;
+}
 
 const listeners = new Set<(news: OutboxNews) => void>();
 const announce = (news: OutboxNews): void => listeners.forEach((listener) => listener(news));
@@ -51,7 +54,7 @@ function createQueue(owner: Owner): Queue {
       await changeSavedCache(() => showInJob(queryClient, entry, record));
       if (record.late) announce({ type: 'late', entry });
     },
-    onFailed: (entry, reason) => announce({ type: 'failed', entry, reason }),
+    onFailed: (entry) => announce({ type: 'failed', entry }),
   });
   made.view.subscribe((view) => made === queue && outboxStore.setState(view));
   return made;

@@ -23,7 +23,7 @@ export function EvidenceActions({ job, item }: { job: JobDetail; item: Evidence 
       <Row
         icon="download-outline"
         label="Save original"
-        hint="The exact file that the hash belongs to"
+        hint="Exactly as it was uploaded"
         disabled={saving.busy}
         onPress={() => saving.start(`/evidence/${item.id}/file`, nameForType(item.fileName, item.mimeType))}
       />
@@ -31,7 +31,7 @@ export function EvidenceActions({ job, item }: { job: JobDetail; item: Evidence 
         <Row
           icon="ribbon-outline"
           label="Save stamped copy"
-          hint="With its time, position and code printed beneath"
+          hint="With its time, position and code"
           disabled={saving.busy}
           onPress={() => saving.start(`/evidence/${item.id}/stamped`, copyName(item, 'stamped'))}
         />

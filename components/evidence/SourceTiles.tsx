@@ -10,7 +10,7 @@ import { EVIDENCE_SOURCES, type EvidenceSource } from '@/domain/vocabulary';
 import { makeStyles } from '@/hooks/theme';
 
 const TILES: Record<EvidenceSource, { label: string; hint: string; icon: IconName; gradient: GradientName }> = {
-  camera: { label: 'Camera', hint: 'Stamped with the time and place', icon: 'camera', gradient: 'jobs' },
+  camera: { label: 'Camera', hint: 'Stamped with time and place', icon: 'camera', gradient: 'jobs' },
   library: { label: 'Library', hint: 'Photos you already have', icon: 'images', gradient: 'initials' },
   file: {
     label: 'File',

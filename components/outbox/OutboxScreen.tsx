@@ -9,12 +9,14 @@ import { space } from '@/constants/theme';
 import { formatBytes } from '@/domain/evidence';
 import { countOf } from '@/domain/text';
 import { useColumnStyle } from '@/hooks/layout';
+import { useOnline } from '@/hooks/network';
 import { outbox, useOutboxView } from '@/hooks/queue';
 import type { OutboxEntry } from '@/services/queue/entry';
 import type { QueueView } from '@/services/queue/machine';
 import { LastSynced } from './LastSynced';
 import { OutboxSummary, SendNowButton } from './OutboxSummary';
 import { PendingItem } from './PendingItem';
+import { SaveCopies } from './SaveCopies';
 
 /** A heading, or an item under it. */
 type Row = string | OutboxEntry;
@@ -47,6 +49,7 @@ function renderRow({ item }: { item: Row }): ReactElement {
 
 export function OutboxScreen(): ReactElement {
   const view = useOutboxView();
+  const online = useOnline();
   const column = useColumnStyle();
   const rows = useMemo(() => rowsOf(view), [view]);
   const header = <Header title="Outbox" subtitle={view.loaded ? subtitleOf(view) : undefined} back="/" />;
@@ -89,7 +92,10 @@ export function OutboxScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.list}>
             <OutboxSummary view={view} />
-            <LastSynced />
+            <View style={styles.aside}>
+              <LastSynced />
+              {!online && view.unsent.length > 0 && <SaveCopies entries={view.unsent} />}
+            </View>
           </View>
         }
       />
@@ -99,5 +105,6 @@ export function OutboxScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: space.md },
+  aside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-around' },
   heading: { marginTop: space.sm, paddingLeft: space.xs },
 });

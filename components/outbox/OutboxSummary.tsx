@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { countOf } from '@/domain/text';
 import { useOnline } from '@/hooks/network';
 import { outbox } from '@/hooks/queue';
 import type { QueueView } from '@/services/queue/machine';
-import { Button } from '@/components/ui/Button';
 
 /** Says in a sentence why anything is waiting. */
 export function OutboxSummary({ view: { unsent, unreadable } }: { view: QueueView }): ReactElement {
@@ -23,7 +23,7 @@ export function OutboxSummary({ view: { unsent, unreadable } }: { view: QueueVie
           tone="warning"
           icon="shield-checkmark"
           title="Safe on this device"
-          message="Everything here goes to your firm, in order, as soon as there is a connection."
+          message="What is waiting goes to your firm, in order, as soon as there is a connection."
         />
       )}
       {unsent.length === 0 && unreadable === 0 && (

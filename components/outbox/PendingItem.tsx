@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { formatBytes } from '@/domain/evidence';
@@ -14,7 +16,7 @@ import { PendingStatus } from './PendingStatus';
 
 interface Props {
   entry: OutboxEntry;
-  /** Names the item's job, for a list that mixes jobs. */
+  /** Names the item's job and leads to it, for a list that mixes jobs. */
   withJob?: boolean;
 }
 
@@ -31,6 +33,7 @@ function remarkOn({ state, file, progress, receipt, heldBack, sealed, tries, inp
 /** An item that is on its way, or the receipt of one that has arrived. */
 export const PendingItem = memo(function PendingItem({ entry, withJob }: Props): ReactElement {
   const when = formatMoment(entry.input.at, useTimeZone());
+  const size = entry.file && formatBytes(entry.file.sizeBytes).replace(' ', '\u00a0');
   const remark = remarkOn(entry);
   return (
     <Card tone={entry.failure ? 'danger' : undefined} testID="outbox-item">
@@ -41,13 +44,24 @@ export const PendingItem = memo(function PendingItem({ entry, withJob }: Props):
             {titleOf(entry)}
           </Text>
           {withJob && Boolean(entry.jobLabel) && <Text numberOfLines={1}>{entry.jobLabel}</Text>}
-          <Text variant="meta">{entry.file ? `${when} · ${formatBytes(entry.file.sizeBytes)}` : when}</Text>
+          <Text variant="meta">{size ? `${when} · ${size}` : when}</Text>
           <View style={styles.status}>
             <PendingStatus entry={entry} />
             {remark && <Text variant="meta">{remark}</Text>}
             {entry.failure && <Text color="danger">{entry.failure}</Text>}
           </View>
         </View>
+        {/* Of a late arrival the sender keeps the receipt, and perhaps not the job. */}
+        {withJob && !entry.receipt?.late && (
+          <View style={styles.link}>
+            <IconButton
+              icon="chevron-forward"
+              label={`Open job ${entry.jobLabel}`}
+              variant="plain"
+              onPress={() => router.push(`/jobs/${entry.jobId}`)}
+            />
+          </View>
+        )}
       </View>
       {entry.failure && <FailedActions entry={entry} />}
     </Card>
@@ -57,5 +71,6 @@ export const PendingItem = memo(function PendingItem({ entry, withJob }: Props):
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.md },
   words: { flex: 1 },
+  link: { marginHorizontal: -space.md },
   status: { marginTop: space.sm, gap: space.xs + 2 },
 });

@@ -67,5 +67,5 @@ export interface QueueParts extends LedgerParts {
   sign(kind: CaptureKind, userId: string, jobId: string, input: ParsedCapture): Promise<Envelope>;
   /** The item shows as pending until this resolves. */
   onDelivered(entry: StoredEntry, record: ServerRecord): Promise<void>;
-  onFailed(entry: StoredEntry, reason: string): void;
+  onFailed(entry: StoredEntry): void;
 }

@@ -165,7 +165,7 @@ export class Sender {
     }
     const failure = setback.kind === 'refused' ? setback.message : `Tried ${MOST_TRIES} times. ${setback.message}`;
     await this.ledger.note(entry.id, { failure });
-    this.parts.onFailed(entry, failure);
+    this.parts.onFailed(entry);
     return null;
   }
 }

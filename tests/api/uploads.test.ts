@@ -170,18 +170,20 @@ test('the sweep clears an upload a day after its last piece, and no evidence', a
   await sweepIn(UPLOAD_LIFE_MS + 1000);
   expect([(await tus.head(sam, location)).status, await pieceCount()]).toEqual([404, 0]);
   expect((await download(sam, record)).status).toBe(200);
+  // The running server did not live through that day, and still holds keys that were swept.
+  await server.restart();
+  await expect.poll(() => sam.get('/me'), patiently).toBeTruthy();
 });
 
 test('too many unfinished uploads push out the oldest', async () => {
   const [oldest, next] = [await begin(), await begin()];
-  await tus.patch(sam, next, 0, front);
+  expect((await tus.patch(sam, next, 0, front)).status).toBe(204);
   for (let count = 2; count <= MOST_UPLOADS_PER_USER; count++) await begin();
   const statuses = [(await tus.head(sam, oldest)).status, (await tus.head(sam, next)).status];
   expect(statuses).toEqual([404, 200]);
 });
 
 test.skipIf(!onSharedStores)('pieces may reach different instances, and one may be killed in the middle', async () => {
-  await server.restart();
   const { DATABASE_URL, S3_URL } = server.env;
   const second = await spawnServer({ DATABASE_URL, S3_URL });
   try {

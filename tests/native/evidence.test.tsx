@@ -4,7 +4,7 @@ import path from 'node:path';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import sharp from 'sharp';
-import { hashOf, storedEvidence } from '../support/evidence';
+import { addEvidence, hashOf, storedEvidence } from '../support/evidence';
 import { expectedOf, HEICS, PDFS, PHOTOS, resultOf } from '../support/evidenceSamples';
 import { assignedJob, COURTHOUSE } from '../support/firm';
 import { cornersOf, cornersPicture, heicStart, pdfOfSize, southWest, UPRIGHT_CORNERS } from '../support/pictures';
@@ -28,6 +28,7 @@ beforeEach(async () => {
 const press = async (label) =>
   fireEvent.press(await until(() => screen.getByRole('button', { name: label, disabled: false })));
 const isStored = (words) => until(() => [...phone.storage.values()].some((text) => text.includes(words)));
+const isLocated = () => until(() => outboxView().unsent[0].input.lat === COURTHOUSE.lat);
 
 function openAddEvidence() {
   const { AddEvidenceScreen } = phone.load('@/components/evidence/AddEvidenceScreen');
@@ -89,9 +90,24 @@ test('a blocked camera leads to Settings, a full disk is told at the shutter, an
   await press('Shutter');
   await press('Done');
   fireEvent.changeText(await screen.findByLabelText('Caption'), 'Blue door');
-  await Promise.all([isStored('Blue door'), until(() => outboxView().unsent[0].input.lat === COURTHOUSE.lat)]);
+  await Promise.all([isStored('Blue door'), isLocated()]);
   await phone.relaunch();
   expect(await arrived()).toMatchObject([{ caption: 'Blue door', lat: COURTHOUSE.lat, flags: [] }]);
+});
+
+test('a shot is sent from the pocket, where the camera stays open and timers stand still', async () => {
+  openAddEvidence();
+  await press('Camera');
+  await press('Shutter');
+  await screen.findByText('1 photo saved');
+  await isLocated();
+  phone.toBackground();
+  const { HELD_IDLE_MS } = phone.load('@/services/evidence/tray');
+  const realNow = Date.now;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + HELD_IDLE_MS);
+  const [task] = phone.backgroundTasks.defined.values();
+  await task({}).finally(() => clock.mockRestore());
+  expect(await storedEvidence(world.firm.dispatcher, job)).toMatchObject([{ lat: COURTHOUSE.lat }]);
 });
 
 test('imports: all 8 orientations are upright, HEIC labelled JPEG becomes JPEG, and zeros are no position', async () => {
@@ -138,6 +154,30 @@ test('a PDF goes unchanged under its own name, and one over the limit is refused
   await press('Send 1 item');
   expect(screen.getByText('A file can be at most 25 MB.')).toBeOnTheScreen();
   expect(await arrived()).toMatchObject([{ source: 'file', fileName: pdf.name, sha256: hashOf(pdf.bytes) }]);
+});
+
+test('the viewer hands the very file to the share sheet, and never a hotel’s login page', async () => {
+  const pdf = await addEvidence(world.firm.server, job, pdfOfSize(5000), {
+    source: 'file',
+    fileName: 'Summons 1/2.pdf',
+  });
+  const { ViewerScreen } = phone.load('@/components/evidence/ViewerScreen');
+  phone.render(<ViewerScreen />, { route: 'jobs/[id]/evidence/[itemId]', url: `/jobs/${job.id}/evidence/${pdf.id}` });
+  await screen.findByText(pdf.sha256);
+
+  phone.network.intercept = () => ({ status: 200, headers: { 'content-type': 'text/html' }, body: 'Log in' });
+  await press('Open PDF');
+  await until(() => phone.load('@/services/banner').bannerStore.getState().banners.length > 0);
+  expect(phone.shared).toEqual([]);
+
+  phone.network.intercept = null;
+  await press('Open PDF');
+  const { uri, bytes, mimeType } = await until(() => phone.shared[0] ?? false);
+  expect([path.basename(decodeURI(uri)), hashOf(bytes), mimeType]).toEqual([
+    'Summons 1_2.pdf',
+    pdf.sha256,
+    'application/pdf',
+  ]);
 });
 
 testIf(Platform.OS === 'android')('Android kills the app while a picker is open: job and draft come back', async () => {

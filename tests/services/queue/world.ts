@@ -36,7 +36,6 @@ export function createWorld(seed, { inBrowser = false, sizes = SMALL_UPLOADS, ta
     storageFault: (_call): any => null,
     requests: [],
     onKill: (_tab) => {},
-    onFailed: (_entry, _reason) => {},
     newId: () => uuid(ids++),
     open,
   };
@@ -185,7 +184,7 @@ export function createWorld(seed, { inBrowser = false, sizes = SMALL_UPLOADS, ta
       sign: async (_kind, signerId) => ({ signerId, signature: 'signed' }),
       makeRoom: async () => {},
       onDelivered: async () => {},
-      onFailed: (entry, reason) => world.onFailed(entry, reason),
+      onFailed: () => {},
     };
     tamper(parts);
     world.tabs.add(tab);
