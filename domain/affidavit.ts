@@ -6,7 +6,7 @@ import { affidavitRecord } from './job';
 import { LIMITS } from './limits';
 import { EVIDENCE_SOURCES, OUTCOMES } from './vocabulary';
 
-/** Facts that only the signer can supply. What is left empty comes from the job and the serving attempt. */
+/** Facts that only the signer can supply. One that they never set or clear comes from the job or the serving attempt. */
 export const affidavitDetails = z.object({
   documents: orNull(paragraph('Documents', 4000)),
   personServed: orNull(line('Person served')),
@@ -125,6 +125,12 @@ export function servingFact(facts: AffidavitFacts): AttemptFact | undefined {
   return facts.attempts.find(({ id }) => id === facts.service?.attemptId);
 }
 
+/** The papers did not go into the recipient's own hands, so most courts want a copy mailed too. */
+export function isIndirect(facts: AffidavitFacts): boolean {
+  const outcome = servingFact(facts)?.outcome;
+  return outcome === 'substituteServed' || outcome === 'posted';
+}
+
 /** The details as the affidavit now states them, wherever each came from. */
 export function statedDetails({ documents, service, mailing, signedIn }: AffidavitFacts): AffidavitDetails {
   return {
@@ -155,10 +161,9 @@ export interface MissingFact {
 export function missingFacts(facts: AffidavitFacts): MissingFact[] {
   const { service, mailing, signer } = facts;
   const outcome = servingFact(facts)?.outcome;
-  const indirect = outcome === 'substituteServed' || outcome === 'posted';
   const handedOver = outcome === 'servedPersonally' || outcome === 'substituteServed';
   const checks: [missing: boolean, label: string, from: MissingFact['from']][] = [
-    [indirect && !mailing, 'Mailing of a copy', 'details'],
+    [isIndirect(facts) && !mailing, 'Mailing of a copy', 'details'],
     [mailing !== null && !mailing.on, 'Date of mailing', 'details'],
     [mailing !== null && !mailing.to, 'Mailing address', 'details'],
     [handedOver && !service?.personServed, 'Name of the person served', 'details'],

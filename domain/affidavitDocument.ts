@@ -81,11 +81,12 @@ function evidenceLines(item: EvidenceFact, index: number, { timeZone }: Affidavi
       ['Caption', item.caption],
       [item.source === 'camera' ? 'Taken' : 'Added', formatMoment(item.at, timeZone)],
       ['By', item.byName],
-      [item.source === 'camera' ? 'Taken at' : 'Added at', position(item)],
+      [item.source === 'camera' ? 'Coordinates' : 'Added at', position(item)],
       ['Remarks', item.remarks.join('\n')],
       ['SHA-256', item.sha256, true],
     ],
-    `Item ${index + 1}: ${item.fileName}`,
+    // The app names its photos by the time in UTC, which may be another day than the one printed below.
+    `Item ${index + 1}: ${item.source === 'camera' ? 'Photograph' : item.fileName}`,
   );
 }
 
@@ -171,7 +172,7 @@ function references({ affidavitId, jobId, historyHead, keyFingerprint, supersede
       ['Superseded PDF', supersedes?.sha256, true],
     ]),
     paragraph(
-      'The history hash covers the job’s record up to this signing. Times and coordinates are those reported by the device.',
+      'The history hash covers the record up to this signing. Times and coordinates are as the device reported.',
     ),
   ];
 }

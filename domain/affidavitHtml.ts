@@ -1,13 +1,18 @@
 /** The affidavit as a page for a phone's print engine. It loads nothing and runs nothing. */
 import { codePointLabel, mapText, PAGE, type AffidavitDocument, type Block } from './affidavitDocument';
 import { SIGNATURE_BOX, signaturePath, type Strokes } from './affidavitSignature';
+import { escapeHtml } from './html';
 
-/** Android takes its margins and page numbers from this. iOS is given margins by the print call. */
-export const PAGE_RULE = `@page { size: letter; margin: ${PAGE.margin}pt;
-@bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt 'Times New Roman', serif; } }`;
+/** Margins, and a footer on each page. Every character of the footer is a CSS escape, so none can end its string. */
+function pageRule(footer: string): string {
+  const text = [...footer].map((character) => `\\${character.codePointAt(0)!.toString(16)} `).join('');
+  const font = "font: 8pt 'Times New Roman', serif";
+  return `@page { size: letter; margin: ${PAGE.margin}pt; @bottom-left { content: '${text}'; ${font}; }
+@bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); white-space: nowrap; ${font}; } }`;
+}
 
 const STYLE = `
-body { margin: 0; font: 11.5pt/1.35 'Times New Roman', serif; color: black; white-space: pre-line; overflow-wrap: anywhere; }
+body { margin: 0; font: 11.5pt/1.25 'Times New Roman', serif; color: black; white-space: pre-line; overflow-wrap: anywhere; }
 p { margin: 0 0 8pt; }
 h1, h2, h3, .court { margin: 0; font-size: inherit; font-weight: bold; break-after: avoid; }
 h1, h2 { text-transform: uppercase; }
@@ -25,7 +30,7 @@ td, th { padding: 0; vertical-align: top; text-align: left; font-weight: normal;
 p + .lines { break-before: avoid; }
 .lines th { width: 92pt; }
 .code { font: 8pt/14pt Menlo, monospace; }
-.closing { margin-top: 14pt; break-inside: avoid; }
+.closing { margin-top: 14pt; break-before: avoid; break-inside: avoid; }
 .signer { width: ${SIGNATURE_BOX.width}pt; margin-left: auto; }
 .signer svg { display: block; margin-bottom: 3pt; border-bottom: 0.75pt solid; }
 .annex, .annex .lines { margin-left: 0; font-size: 9.5pt; }
@@ -35,7 +40,7 @@ const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 
 /** Direction overrides are spelled out, since they could make a sentence read other than it was signed. */
 function escape(text: string): string {
-  return text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`).replace(DIRECTION_CONTROLS, codePointLabel);
+  return escapeHtml(text).replace(DIRECTION_CONTROLS, codePointLabel);
 }
 
 function blockHtml(block: Block): string {
@@ -55,12 +60,13 @@ function signatureHtml(strokes: Strokes): string {
   return `<svg width="${width}pt" height="${height}pt" viewBox="0 0 ${width} ${height}"><path d="${signaturePath(strokes)}" ${ink}/></svg>`;
 }
 
-export function affidavitHtml(document: AffidavitDocument, strokes: Strokes, pageRule: string = PAGE_RULE): string {
+/** Android takes its margins from the page's style. iOS takes them from the print call, and is given no `ownMargins`. */
+export function affidavitHtml(document: AffidavitDocument, strokes: Strokes, { ownMargins = true } = {}): string {
   const { title, court, plaintiff, defendant, caseNumber, body, closing, annex, footer } = mapText(document, escape);
   return [
     '<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">`,
-    `<title>${footer}</title><style>${pageRule}${STYLE}</style></head><body>`,
+    `<title>${footer}</title><style>${ownMargins ? pageRule(document.footer) : ''}${STYLE}</style></head><body>`,
     `<p class="court">${court}</p><table class="caption"><tr>`,
     `<td>${plaintiff},<p class="party">Plaintiff,</p><p>v.</p>${defendant},<p class="party">Defendant.</p></td>`,
     `<td><p>Case No. ${caseNumber}</p><h1>${title}</h1></td></tr></table>`,

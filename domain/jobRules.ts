@@ -192,10 +192,12 @@ export function awaitingHandBack(attempts: Attempt[], userId: string | null): At
   return attempts.filter(({ byUserId, late, counts, voidedAt }) => byUserId === userId && late && !counts && !voidedAt);
 }
 
-/** Unlike any other assignment, it can undo a non-serve, which a late attempt may show to be wrong. */
+/** Unlike any other assignment, a hand-back can undo a non-serve, which a late attempt may show to be wrong. */
+export const OPEN_TO_HAND_BACK: readonly Status[] = [...ASSIGNABLE, 'NonServed'];
+
 export function canHandBack(person: Person, job: { status: Status; attempts: Attempt[] }, userId: string): boolean {
-  const undecided = ASSIGNABLE.includes(job.status) || job.status === 'NonServed';
-  return person.role === 'dispatcher' && undecided && awaitingHandBack(job.attempts, userId).length > 0;
+  if (person.role !== 'dispatcher' || !OPEN_TO_HAND_BACK.includes(job.status)) return false;
+  return awaitingHandBack(job.attempts, userId).length > 0;
 }
 
 /** Everyone to whom the job was ever assigned. */

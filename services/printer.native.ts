@@ -2,13 +2,13 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import { affidavitDocument, PAGE } from '@/domain/affidavitDocument';
-import { affidavitHtml, PAGE_RULE } from '@/domain/affidavitHtml';
+import { affidavitHtml } from '@/domain/affidavitHtml';
 import type { PrintAffidavit } from './printer.types';
 
 export const printAffidavit: PrintAffidavit = async (facts, strokes) => {
   const { width, height, margin } = PAGE;
   const { uri } = await printToFileAsync({
-    html: affidavitHtml(affidavitDocument(facts), strokes, Platform.OS === 'ios' ? '' : PAGE_RULE),
+    html: affidavitHtml(affidavitDocument(facts), strokes, { ownMargins: Platform.OS !== 'ios' }),
     width,
     height,
     margins: { top: margin, right: margin, bottom: margin, left: margin },

@@ -3,6 +3,7 @@ import { codePointLabel } from '@/domain/affidavitDocument';
 import { describeFlags, type FlaggedCapture } from '@/domain/flags';
 import type { JobDetail } from '@/domain/job';
 import { nonServedWarning } from '@/domain/jobRules';
+import { SERVED_OUTCOMES } from '@/domain/vocabulary';
 
 const EXAMPLES = 3;
 
@@ -27,9 +28,14 @@ export function signingWarnings(
     ...flagged('Record', facts.firmAttempts, job.attempts),
   ];
   const oneDay = !facts.service && nonServedWarning(job.attempts, facts.timeZone);
+  const otherServe = !facts.service && facts.firmAttempts.find(({ outcome }) => SERVED_OUTCOMES.includes(outcome));
   const lastScan = job.scans.at(-1);
   const spelled = undrawable.slice(0, EXAMPLES).map((character) => `${character} as ${codePointLabel(character)}`);
   return [
+    otherServe && {
+      title: 'The firm’s records hold a serve',
+      message: 'It is printed after your signature. Ask the office before you declare non-service.',
+    },
     flags.length > 0 && { title: 'These flags will be printed', message: flags.join('\n') },
     oneDay && { title: oneDay, message: 'Courts often expect attempts on different days and at different hours.' },
     lastScan?.confirmedMismatch && {

@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
@@ -8,8 +8,9 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { affidavitDetails, changedDetails, statedDetails, type AffidavitDraft } from '@/domain/affidavit';
+import { affidavitDetails, changedDetails, isIndirect, statedDetails, type AffidavitDraft } from '@/domain/affidavit';
 import { useSaveDetails } from '@/hooks/affidavits';
+import { useDraft } from '@/hooks/drafts';
 
 interface Props {
   draft: AffidavitDraft;
@@ -28,10 +29,13 @@ export function DetailsSheet({ draft: { jobId, facts }, visible, onClose }: Prop
     resetOptions: { keepDirtyValues: true },
   });
   const { field: mailedOn, fieldState } = useController({ control, name: 'mailedOn' });
+  const signedIn = useWatch({ control, name: 'signedIn' });
+  const lastPlace = useDraft<string>('affidavit/place');
   const submit = handleSubmit((details) =>
     save.mutate(changedDetails(facts, details), {
       onSuccess(saved) {
         reset(statedDetails(saved.facts), { keepDirtyValues: false });
+        if (saved.facts.signedIn) lastPlace.save(saved.facts.signedIn);
         onClose();
       },
     }),
@@ -43,6 +47,28 @@ export function DetailsSheet({ draft: { jobId, facts }, visible, onClose }: Prop
   }
   const mailToServiceAddress = (): void => setValue('mailedTo', facts.address, { shouldDirty: true });
   const removeMailing = (): void => MAILING.forEach((name) => setValue(name, '', { shouldDirty: true }));
+
+  const mailingFirst = isIndirect(facts);
+  const mailing = (
+    <Section
+      title="If you mailed a copy"
+      action={
+        Boolean(mailedOn.value) && <Button label="Remove mailing" variant="text" compact onPress={removeMailing} />
+      }
+    >
+      {!mailedOn.value && <Chip label="Mailed today, to the service address" onPress={mailToday} />}
+      <DateField
+        label="Date mailed"
+        value={mailedOn.value ?? ''}
+        onChange={mailedOn.onChange}
+        onSubmitEditing={submit}
+        error={fieldState.error?.message ?? save.error?.fields.mailedOn}
+      />
+      <FormField {...line} name="mailedBy" label="Mail service" hint="Such as first-class mail" />
+      <FormField control={control} name="mailedTo" label="Mailing address" multiline />
+      <Button label="Use the service address" variant="text" compact onPress={mailToServiceAddress} />
+    </Section>
+  );
 
   return (
     <Sheet
@@ -57,24 +83,16 @@ export function DetailsSheet({ draft: { jobId, facts }, visible, onClose }: Prop
         </>
       }
     >
-      <Section
-        title="If you mailed a copy"
-        action={
-          Boolean(mailedOn.value) && <Button label="Remove mailing" variant="text" compact onPress={removeMailing} />
-        }
-      >
-        {!mailedOn.value && <Chip label="Mailed today, to the service address" onPress={mailToday} />}
-        <DateField
-          label="Date mailed"
-          value={mailedOn.value ?? ''}
-          onChange={mailedOn.onChange}
-          onSubmitEditing={submit}
-          error={fieldState.error?.message ?? save.error?.fields.mailedOn}
+      {mailingFirst && mailing}
+      <FormField {...line} name="signedIn" label="Place of signing" hint="City and state" autoCapitalize="words" />
+      {lastPlace.value && !signedIn && (
+        <Chip
+          label={lastPlace.value}
+          icon="time-outline"
+          onPress={() => setValue('signedIn', lastPlace.value, { shouldDirty: true })}
         />
-        <FormField {...line} name="mailedBy" label="Mail service" hint="Such as first-class mail" />
-        <FormField control={control} name="mailedTo" label="Mailing address" multiline />
-        <Button label="Use the service address" variant="text" compact onPress={mailToServiceAddress} />
-      </Section>
+      )}
+      <FormField control={control} name="documents" label="Documents" hint="One title to a line" multiline />
       {facts.service && (
         <Section title="Who took the papers">
           <FormField {...line} name="personServed" label="Person served" autoCapitalize="words" />
@@ -82,10 +100,7 @@ export function DetailsSheet({ draft: { jobId, facts }, visible, onClose }: Prop
           <FormField control={control} name="description" label="Description" multiline />
         </Section>
       )}
-      <Section title="Papers and place">
-        <FormField control={control} name="documents" label="Documents" hint="One title to a line" multiline />
-        <FormField {...line} name="signedIn" label="Place of signing" hint="City and state" autoCapitalize="words" />
-      </Section>
+      {!mailingFirst && mailing}
     </Sheet>
   );
 }

@@ -9,8 +9,8 @@ import { Paper } from './Paper';
 import { SignedCard } from './SignedCard';
 
 const ORIGINS = {
-  server: 'The server froze these facts at signing, and drew the PDF from them.',
-  device: 'The server froze these facts at signing. The PDF was made on the signer’s phone, and should say the same.',
+  server: 'These facts were frozen at signing, and the PDF was made from them.',
+  device: 'These facts were frozen at signing. The PDF was made on the signer’s phone, and should say the same.',
 };
 
 export function SignedPage({ job, affidavit }: { job: JobDetail; affidavit: Affidavit }): ReactElement {

@@ -34,7 +34,7 @@ export function AttemptSection({ job, children }: { job: JobDetail; children: Re
           onPress={() => setShown(shown + PAGE)}
         />
       )}
-      {queued.length + job.attempts.length === 0 && (
+      {!children && queued.length + job.attempts.length === 0 && (
         <Card>
           <Text color="muted">No attempts yet.</Text>
         </Card>

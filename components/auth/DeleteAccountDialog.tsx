@@ -17,7 +17,7 @@ export function DeleteAccountDialog(props: { visible: boolean; onCancel: () => v
       icon="trash"
       tone="danger"
       title="Delete your account?"
-      message={`The account of ${email} is deleted${alsoLost}. This cannot be undone.`}
+      message={`The account of ${email} will be deleted${alsoLost}. This cannot be undone.`}
       confirmLabel="Delete"
       onConfirm={() => deletion.mutate()}
     />

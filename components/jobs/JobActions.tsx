@@ -82,9 +82,8 @@ function Tile({
 /** `children` are further rows. */
 export function ActionRows(
   props: Props & { hints?: Partial<Record<JobAction, string | null>>; children?: ReactNode },
-): ReactElement | null {
+): ReactElement {
   const { actions, onAction, hints, children } = props;
-  if (actions.length === 0) return null;
   return (
     <Card padded={false}>
       {actions.map((action) => (

@@ -70,15 +70,22 @@ function JobPage({ job }: { job: JobDetail }): ReactElement {
         <ActionTiles job={job} actions={tools} onAction={act} />
         <AffidavitSection job={job} />
         <AttemptSection job={job}>
-          <ActionRows
-            actions={outcomes}
-            hints={{ markNonServed: nonServedWarning(facts.attempts, zone) }}
-            onAction={act}
-          >
-            {nonServedGuard && (
-              <Row {...ACTION_LOOK.markNonServed} hint={nonServedGuard} disabled onPress={() => act('markNonServed')} />
-            )}
-          </ActionRows>
+          {outcomes.length > 0 && (
+            <ActionRows
+              actions={outcomes}
+              hints={{ markNonServed: nonServedWarning(facts.attempts, zone) }}
+              onAction={act}
+            >
+              {nonServedGuard && (
+                <Row
+                  {...ACTION_LOOK.markNonServed}
+                  hint={nonServedGuard}
+                  disabled
+                  onPress={() => act('markNonServed')}
+                />
+              )}
+            </ActionRows>
+          )}
         </AttemptSection>
         <EvidenceSection job={job} />
         <ScanSection job={job} />

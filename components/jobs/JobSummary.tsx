@@ -49,7 +49,7 @@ export function JobSummary({ job }: { job: JobDetail }): ReactElement {
       </Fact>
       <Pair>
         <Fact label="Due date" icon="calendar-outline" value={formatDay(job.dueDate)} />
-        <Fact label="Server" icon="person-outline" value={job.assigneeName ?? 'Nobody'} />
+        <Fact label="Server" icon="person-outline" value={job.assigneeName ?? 'None yet'} />
       </Pair>
       <Fact label="Instructions" icon="reader-outline" value={job.instructions} />
     </Card>

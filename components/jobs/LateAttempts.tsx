@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import type { JobDetail } from '@/domain/job';
-import { awaitingHandBack, canHandBack, isOpen } from '@/domain/jobRules';
+import { awaitingHandBack, canHandBack, OPEN_TO_HAND_BACK } from '@/domain/jobRules';
 import { countOf } from '@/domain/text';
 import { SERVED_OUTCOMES } from '@/domain/vocabulary';
 import { failedWith, useAssignJob } from '@/hooks/jobs';
@@ -15,7 +15,11 @@ export function LateAttempts({ job }: { job: JobDetail }): ReactElement {
   const authors = [...new Set(job.attempts.map(({ byUserId }) => byUserId))].filter(
     (id) => id !== job.assigneeId && awaitingHandBack(job.attempts, id).length > 0,
   );
-  return <>{isOpen(job.status) && authors.map((id) => <FromAuthor key={id} job={job} authorId={id} />)}</>;
+  return (
+    <>
+      {OPEN_TO_HAND_BACK.includes(job.status) && authors.map((id) => <FromAuthor key={id} job={job} authorId={id} />)}
+    </>
+  );
 }
 
 function FromAuthor({ job, authorId }: { job: JobDetail; authorId: string }): ReactElement {
@@ -26,7 +30,6 @@ function FromAuthor({ job, authorId }: { job: JobDetail; authorId: string }): Re
   const late = awaitingHandBack(job.attempts, authorId);
   const served = late.some(({ outcome }) => SERVED_OUTCOMES.includes(outcome));
   const name = job.names[authorId];
-  const attempts = countOf(late.length, 'late attempt');
   const offered = onTeam && canHandBack(me, job, authorId);
 
   function handBack(opened: JobDetail): void {
@@ -38,8 +41,8 @@ function FromAuthor({ job, authorId }: { job: JobDetail; authorId: string }): Re
       <Notice
         tone={served ? 'danger' : 'warning'}
         icon="time"
-        title={served ? `${name} reports having served this job` : `${attempts} by ${name}`}
-        message="This arrived after the job was taken from them. It counts only if a dispatcher hands the job back."
+        title={served ? `${name} reports having served this job` : `${countOf(late.length, 'late attempt')} by ${name}`}
+        message="Their work reached the office after the job had left them. It counts only if a dispatcher hands the job back."
         action={offered ? { label: 'Hand back', onPress: () => setAsked(job) } : undefined}
       />
       {asked && (
@@ -47,7 +50,7 @@ function FromAuthor({ job, authorId }: { job: JobDetail; authorId: string }): Re
           visible
           icon="return-up-back"
           title={`Hand back to ${name}?`}
-          message={`Their ${attempts} will count.${job.assigneeName ? ` ${job.assigneeName} loses the job, and is told.` : ''}`}
+          message={`Their ${served ? 'serve' : 'late work'} will count.${job.assigneeName ? ` ${job.assigneeName} loses the job, and is told.` : ''}`}
           confirmLabel="Hand back"
           cancelLabel="Not now"
           loading={change.isPending}

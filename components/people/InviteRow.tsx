@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/ui/IconButton';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
+import { space } from '@/constants/theme';
 import type { Invite } from '@/domain/people';
 import type { Member } from '@/domain/team';
 import { dayIn, formatDay } from '@/domain/time';
@@ -18,28 +20,41 @@ export function InviteRow({ invite, members }: { invite: Invite; members: Member
   const zone = useTimeZone();
   const resend = useSendInvite();
   const revoke = useRevokeInvite();
-  const busy = resend.isPending || revoke.isPending;
+  const look = { variant: 'text', compact: true, disabled: resend.isPending || revoke.isPending } as const;
   return (
-    <Row
-      label={email}
-      hint={`${placementText(invite, members)}\nExpires ${formatDay(dayIn(zone, expiresAt))}`}
-      right={
-        <>
-          <IconButton
-            icon="paper-plane-outline"
-            label={`Send the invite to ${email} again`}
-            disabled={busy}
-            onPress={() => resend.mutate({ email, role, parentServerId }, reporting('The invite was not sent'))}
-          />
-          <IconButton
-            icon="trash-outline"
-            tone="danger"
-            label={`Revoke the invite to ${email}`}
-            disabled={busy}
-            onPress={() => revoke.mutate(id, reporting('The invite was not revoked'))}
-          />
-        </>
-      }
-    />
+    <>
+      <Row
+        label={email}
+        hint={`${placementText(invite, members)}\nExpires ${formatDay(dayIn(zone, expiresAt))}`}
+        icon="mail-outline"
+        tone="warning"
+      />
+      <View style={styles.actions}>
+        <Button
+          {...look}
+          label="Send again"
+          aria-label={`Send again to ${email}`}
+          icon="paper-plane-outline"
+          onPress={() => resend.mutate({ email, role, parentServerId }, reporting('The invite was not sent'))}
+        />
+        <Button
+          {...look}
+          label="Revoke"
+          aria-label={`Revoke the invite to ${email}`}
+          icon="close-circle-outline"
+          onPress={() => revoke.mutate(id, reporting('The invite was not revoked'))}
+        />
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginTop: -space.md,
+    padding: space.xs,
+  },
+});

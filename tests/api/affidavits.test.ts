@@ -160,6 +160,18 @@ describe('a correction', () => {
     expect(await pdfText(await pdfOf(second))).toMatch(/^Land Court.*AMENDED AFFIDAVIT OF SERVICE This supersedes/);
   });
 
+  test('leaves out a fact that the signer clears, and follows the job in the rest', async () => {
+    const job = await assignedJob(firm, { documents: 'Summons' });
+    await logAttempt(firm.server, job, { outcome: 'servedPersonally', personServed: 'Jordan', capacity: 'Owner' });
+    await draftOf(job, { capacity: '' });
+    await editJob(job, { documents: 'Subpoena' });
+    expect((await draftOf(job)).facts).toMatchObject({
+      documents: ['Subpoena'],
+      service: { personServed: 'Jordan', capacity: null },
+      attempts: [{ capacity: 'Owner' }],
+    });
+  });
+
   test('does not carry what was said of a voided serve over to the next', async () => {
     const job = await servedJob();
     const { facts } = await draftOf(job, { personServed: 'The wrong man' });

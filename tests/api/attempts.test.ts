@@ -13,6 +13,7 @@ import {
 import { jobAt } from '../support/jobStages';
 import { startTestServer } from '../support/server';
 import { setbackOf, timelineOf } from '@/domain/timeline';
+import { signingWarnings } from '@/utils/affidavitWarnings';
 
 let server, firm, dispatcher, sam;
 beforeAll(async () => {
@@ -222,9 +223,10 @@ describe('late arrivals', () => {
     await assign(dispatcher, job, firm.otherServer);
     await logAttempt(firm.otherServer, job, { outcome: 'badAddress' });
     await act(firm.otherServer, job, 'markNonServed');
-    await firm.otherServer.post(`/jobs/${job.id}/affidavits`);
     await expect(assign(dispatcher, job, sam)).rejects.toThrow('422');
     await logAttempt(sam, job, SERVED);
+    const draft = await firm.otherServer.post(`/jobs/${job.id}/affidavits`);
+    expect(signingWarnings(await read(job), draft.facts, [])[0].title).toBe('The firm’s records hold a serve');
     await expect(assign(firm.otherServer, job, firm.otherSubServer)).rejects.toThrow('422');
     expect(await assign(dispatcher, job, sam)).toMatchObject({ status: 'Served', assigneeId: sam.id });
     const { facts } = await signAffidavit(sam, job);
@@ -239,6 +241,14 @@ test('a job that is sent back says why, until it moves again', async () => {
   expect(setbackOf(await assign(dispatcher, job, firm.otherServer))).toBeNull();
   const reopened = await act(dispatcher, await jobAt(firm, 'completed'), 'reopen', 'Wrong court');
   expect(setbackOf(reopened)).toEqual({ title: 'Job reopened by Dana Whitfield', reason: 'Wrong court' });
+});
+
+test('the office is told of each open job that a deleted account leaves behind', async () => {
+  const lee = await addMember(server, dispatcher, 'server', 'Lee');
+  const jobs = await Promise.all(['accepted', 'served', 'completed'].map((stage) => jobAt(firm, stage, lee)));
+  await lee.delete('/me');
+  const notices = await Promise.all(jobs.map((job) => noticesOf(dispatcher, job)));
+  expect(notices).toEqual([['declined'], ['declined'], ['completed']]);
 });
 
 test('a decline tells the dispatchers and the server who handed the job on', async () => {

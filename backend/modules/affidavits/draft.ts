@@ -4,16 +4,18 @@ import { digestOf, gatherFacts } from './facts';
 import { findAffidavit, listAffidavits, type AffidavitRow } from './queries';
 import type { Context, Member, Tx } from '@/backend/core/context';
 import { AppError } from '@/backend/core/errors';
-import { affidavitDetails, type AffidavitDetails, type AffidavitDraft } from '@/domain/affidavit';
+import type { AffidavitDetails, AffidavitDraft } from '@/domain/affidavit';
 import { affidavitDocument } from '@/domain/affidavitDocument';
 import { servingAttempt } from '@/domain/jobRules';
 
-const NO_DETAILS = affidavitDetails.parse({});
-
 /** What the signer entered before, so long as it speaks of the same service. A correction is signed somewhere anew. */
-function detailsFrom(last: AffidavitRow | undefined, signerId: string, attemptId: string | null): AffidavitDetails {
-  if (last?.signerId !== signerId || last.attemptId !== attemptId) return NO_DETAILS;
-  const details = JSON.parse(last.details) as AffidavitDetails;
+function detailsFrom(
+  last: AffidavitRow | undefined,
+  signerId: string,
+  attemptId: string | null,
+): Partial<AffidavitDetails> {
+  if (last?.signerId !== signerId || last.attemptId !== attemptId) return {};
+  const details = JSON.parse(last.details) as Partial<AffidavitDetails>;
   return last.signedAt ? { ...details, signedIn: null } : details;
 }
 

@@ -58,13 +58,15 @@ function heightOf(rows: Cell[][][]): number {
   return rows.reduce((sum, row) => sum + Math.max(...row.map(({ length }) => length)) * leadingOf(row[0]![0]!.size), 0);
 }
 
-async function drawBlocks(page: Typesetter, blocks: Block[], inAnnex: boolean): Promise<void> {
-  const opening = (block: Block): number => Math.min(heightOf(rowsOf(page, block, inAnnex)), KEPT_WHOLE) + GAP;
+/** `after` is the height of whatever must share a page with the last block. */
+async function drawBlocks(page: Typesetter, blocks: Block[], inAnnex: boolean, after = 0): Promise<void> {
+  const opening = (index: number): number =>
+    Math.min(heightOf(rowsOf(page, blocks[index]!, inAnnex)), KEPT_WHOLE) + (index === blocks.length - 1 ? after : 0);
   for (const [index, block] of blocks.entries()) {
     // A heading, or the sentence that introduces a list, stays with what follows it.
     const next = blocks[index + 1];
     const leadsIn = next && (block.kind === 'heading' || (block.kind === 'paragraph' && next.kind === 'lines'));
-    page.need(opening(block) + (leadsIn ? opening(next) + 2 * GAP : 0));
+    page.need(opening(index) + (leadsIn ? opening(index + 1) + 3 * GAP : 0));
     if (block.kind === 'heading') {
       page.y += GAP;
       page.rule();
@@ -77,13 +79,20 @@ async function drawBlocks(page: Typesetter, blocks: Block[], inAnnex: boolean): 
   }
 }
 
-async function drawClosing(page: Typesetter, { closing }: AffidavitDocument, strokes: Strokes): Promise<void> {
+/** The signature shares its page with some of what it swears to, so that it cannot be moved to another affidavit. */
+async function drawDeclaration(
+  page: Typesetter,
+  { body, closing }: AffidavitDocument,
+  strokes: Strokes,
+): Promise<void> {
   const left = TEXT_WIDTH - SIGNATURE_BOX.width;
   const sworn = [closing.oath, closing.executed].map((text): Block => ({ kind: 'paragraph', text }));
   const signer = [page.wrap({ text: closing.signer.join('\n'), size: SIZE.body, left })];
   const rows = [...sworn.flatMap((block) => rowsOf(page, block, false)), signer];
+  const height = heightOf(rows) + SIGNATURE_BOX.height + 3 * GAP;
+  await drawBlocks(page, body, false, height + 2 * GAP);
   page.y += GAP;
-  page.need(heightOf(rows) + SIGNATURE_BOX.height + 3 * GAP);
+  page.need(height);
   await drawBlocks(page, sworn, false);
 
   page.pdf.save().translate(PAGE.margin + left, page.y);
@@ -120,8 +129,7 @@ export async function drawAffidavit(source: AffidavitDocument, strokes: Strokes,
     }),
   );
   drawCaption(page, document);
-  await drawBlocks(page, document.body, false);
-  await drawClosing(page, document, strokes);
+  await drawDeclaration(page, document, strokes);
   await drawBlocks(page, document.annex, true);
   drawFooters(page, document.footer);
   page.pdf.end();

@@ -15,7 +15,7 @@ export interface Cell {
   align?: 'center' | 'right';
 }
 
-export const leadingOf = (size: number): number => size * 1.4;
+export const leadingOf = (size: number): number => size * 1.3;
 
 export class Typesetter {
   y: number = PAGE.margin;

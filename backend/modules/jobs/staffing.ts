@@ -7,7 +7,7 @@ import { handOver } from './workflow';
 import { dispatchersOf } from '@/backend/core/access';
 import type { Tx } from '@/backend/core/context';
 import type { UserRow } from '@/backend/core/schema';
-import { IN_THE_FIELD } from '@/domain/jobRules';
+import { IN_THE_FIELD, isOpen, OPEN } from '@/domain/jobRules';
 
 type Standing = Pick<UserRow, 'id' | 'orgId' | 'role' | 'parentServerId'>;
 
@@ -28,17 +28,22 @@ export async function releaseJobs(
     .selectFrom('jobs')
     .select(['id', 'orgId'])
     .where('assigneeId', '=', user.id)
-    .where('status', 'in', IN_THE_FIELD)
+    .where('status', 'in', OPEN)
     .orderBy('id')
     .execute();
   for (const { id, orgId } of held) {
     const job = await lockJob(tx, orgId, id);
-    if (job?.assigneeId !== user.id || !IN_THE_FIELD.includes(job.status)) continue;
-    const { attempts } = await listCaptures(tx.db, id);
-    const next = await recordEvents(tx, job, byUserId, handOver(job, parent?.id ?? null, attempts, 'memberLeft'));
-    if (parent) await announce(tx, byUserId, next, 'assigned', [parent.id]);
-    // Leaving of one's own accord declines every job, and no dispatcher is there to see it.
-    else if (byUserId === user.id) await announce(tx, byUserId, next, 'declined', await dispatchersOf(tx.db, orgId));
+    if (job?.assigneeId !== user.id || !isOpen(job.status)) continue;
+    if (IN_THE_FIELD.includes(job.status)) {
+      const { attempts } = await listCaptures(tx.db, id);
+      const next = await recordEvents(tx, job, byUserId, handOver(job, parent?.id ?? null, attempts, 'memberLeft'));
+      if (parent) {
+        await announce(tx, byUserId, next, 'assigned', [parent.id]);
+        continue;
+      }
+    }
+    // Nobody is left to serve it or sign for it, and the office has not seen this person go.
+    if (byUserId === user.id) await announce(tx, byUserId, job, 'declined', await dispatchersOf(tx.db, orgId));
   }
 }
 
