@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { OperatorError, type Config } from './core/config';
 import type { Context } from './core/context';
-import { createApp } from './core/http';
+import { createApp, messageClassesFor } from './core/http';
 import { openContext, type ContextOverrides } from './core/openContext';
 import { attachRealtime } from './core/realtime';
 import { startTasks } from './core/tasks';
@@ -35,7 +35,7 @@ export async function startServer(config: Config, overrides: ContextOverrides = 
     createPages(modules),
   );
   const server = createServer(
-    { requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: KEEP_ALIVE_MS },
+    { ...messageClassesFor(app), requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: KEEP_ALIVE_MS },
     app,
   ).setTimeout(STALL_MS);
   const closeSockets = attachRealtime(

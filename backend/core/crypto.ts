@@ -17,10 +17,22 @@ export function signText(key: KeyObject, text: string): string {
   return sign('sha256', Buffer.from(text), { key, dsaEncoding }).toString('hex');
 }
 
+const KEPT_KEYS = 2000;
+const publicKeys = new Map<string, KeyObject>();
+
+/** Reading a key costs more than checking a signature with it. */
+function publicKeyFrom(hex: string): KeyObject {
+  if (!publicKeys.has(hex)) {
+    if (publicKeys.size >= KEPT_KEYS) publicKeys.clear();
+    publicKeys.set(hex, createPublicKey({ key: Buffer.from(SPKI_PREFIX + hex, 'hex'), format: 'der', type: 'spki' }));
+  }
+  return publicKeys.get(hex)!;
+}
+
 /** False too for a key that is not a point on the curve. */
 export function verifyText(publicKeyHex: string, text: string, signatureHex: string): boolean {
   try {
-    const key = createPublicKey({ key: Buffer.from(SPKI_PREFIX + publicKeyHex, 'hex'), format: 'der', type: 'spki' });
+    const key = publicKeyFrom(publicKeyHex);
     return (
       /^[0-9a-f]{128}$/.test(signatureHex) &&
       verify('sha256', Buffer.from(text), { key, dsaEncoding }, Buffer.from(signatureHex, 'hex'))

@@ -1,12 +1,26 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'winston';
 import type { DatabaseHandle } from './database';
 import { openPostgresBus } from './postgresBus';
+import { statementNameOf } from './prepared';
 import type { Database } from './schema';
 
 /** Any number that other programs on this database are unlikely to lock. */
 const SETUP_LOCK = 0x70736a;
+
+/** Names the statements that `prepared` built, so that each connection parses and plans them once. */
+function withNamedStatements(pool: pg.Pool): PostgresPool {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<unknown> =>
+        client.query({ name: statementNameOf(text), text, values });
+      return { query, release: client.release } as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}
 
 export function openPostgres(connectionString: string, log: Logger): DatabaseHandle {
   const types = new pg.TypeOverrides();
@@ -24,7 +38,7 @@ export function openPostgres(connectionString: string, log: Logger): DatabaseHan
   pool.on('error', (error) => log.warn('A database connection was lost.', { error }));
   pool.on('connect', (client) => client.on('error', () => {}));
 
-  const db = new Kysely<Database>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Database>({ dialect: new PostgresDialect({ pool: withNamedStatements(pool) }) });
   return {
     dialect: 'postgres',
     db,

@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteDialect } from 'kysely';
+import { Kysely, sql, SqliteDialect, type SqliteStatement } from 'kysely';
 import path from 'node:path';
 import { createLocalBus } from './bus';
 import type { DatabaseHandle, Transact } from './database';
@@ -16,14 +16,36 @@ interface Write {
 
 export const sqlitePath = (dataDir: string): string => path.join(dataDir, 'database.sqlite');
 
+/** The driver makes each row's object by slow calls into V8. Filling copies of one blank row takes half the time. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const arrays = statement.raw() as Sqlite.Statement<unknown[], unknown[]>;
+  const names = arrays.columns().map(({ name }) => name);
+  const blank = { ...Object.fromEntries<unknown>(names.map((name) => [name, null])) };
+  function toRow(values: unknown[]): unknown {
+    const row = { ...blank };
+    for (let column = 0; column < names.length; column++) row[names[column]!] = values[column];
+    return row;
+  }
+  return {
+    reader: true,
+    run: (parameters) => arrays.run(parameters),
+    all: (parameters) => arrays.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of arrays.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 function withKysely(sqlite: Sqlite.Database): Db {
-  const statements = new Map<string, Sqlite.Statement>();
-  const prepare = (text: string): Sqlite.Statement => {
+  const statements = new Map<string, SqliteStatement>();
+  const prepare = (text: string): SqliteStatement => {
     let statement = statements.get(text);
     if (!statement) {
-      if (statements.size >= CACHED_STATEMENTS) statements.clear();
-      statement = sqlite.prepare(text);
-      statements.set(text, statement);
+      statement = withQuickRows(sqlite.prepare(text));
+      // A kept `select *` would go on naming the columns that its table had before.
+      if (statements.size >= CACHED_STATEMENTS || /^\s*(alter|drop)\b/i.test(text)) statements.clear();
+      else statements.set(text, statement);
     }
     return statement;
   };
@@ -33,6 +55,7 @@ function withKysely(sqlite: Sqlite.Database): Db {
 /** Writes that arrive together share one commit, and so one fsync. Each has a savepoint, and fails alone. */
 function groupCommits(sqlite: Sqlite.Database, db: Db): Transact {
   const waiting: Write[] = [];
+  const [savepoint, release] = [sqlite.prepare('SAVEPOINT write'), sqlite.prepare('RELEASE write')];
   let scheduled = false;
 
   async function commit(batch: Write[], connection: Db): Promise<void> {
@@ -40,7 +63,7 @@ function groupCommits(sqlite: Sqlite.Database, db: Db): Transact {
     try {
       sqlite.exec('BEGIN IMMEDIATE');
       for (const { work, resolve, reject } of batch) {
-        sqlite.exec('SAVEPOINT write');
+        savepoint.run();
         try {
           const result = await work(connection);
           outcomes.push(() => resolve(result));
@@ -50,7 +73,7 @@ function groupCommits(sqlite: Sqlite.Database, db: Db): Transact {
           sqlite.exec('ROLLBACK TO write');
           outcomes.push(() => reject(error));
         }
-        sqlite.exec('RELEASE write');
+        release.run();
       }
       sqlite.exec('COMMIT');
     } finally {
@@ -87,8 +110,6 @@ export function openSqlite(dataDir: string): DatabaseHandle {
   sqlite.pragma('foreign_keys = ON');
   // A deleted account's name must not linger in free pages.
   sqlite.pragma('secure_delete = ON');
-  // Otherwise each write's savepoint spills its journal into a temporary file.
-  sqlite.pragma('temp_store = MEMORY');
 
   const db = withKysely(sqlite);
   const transact = groupCommits(sqlite, db);

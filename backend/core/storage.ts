@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import type { Context, Tx } from './context';
 import { sha256 } from './crypto';
+import { prepared } from './prepared';
 import type { StoredFile } from './schema';
 
 /** Keys are ours, such as `evidence/<random id>`: never a user's text. */
@@ -39,9 +40,11 @@ export async function openStored({ storage }: Pick<Context, 'storage'>, key: str
   return stream;
 }
 
+const insertFile = prepared<StoredFile>()((db, file) => db.insertInto('files').values(file));
+
 /** Call it in the transaction that records a kept file: backups hold exactly the registered files. */
 export async function registerFile(tx: Tx, { key, sha256, sizeBytes }: StoredFile): Promise<void> {
-  await tx.db.insertInto('files').values({ key, sha256, sizeBytes }).execute();
+  await insertFile(tx.db, { key, sha256, sizeBytes });
 }
 
 export async function discardFile(tx: Tx, key: string): Promise<void> {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { act, assign, buildFirm, createJob } from '../support/firm';
 import { startTestServer } from '../support/server';
+import { searchJobs } from '@/backend/modules/jobs/search';
 import { filterJobs } from '@/domain/jobSearch';
 
 const TODAY = '2031-03-10';
@@ -91,6 +92,25 @@ test('a device filters its saved list just as the server does', async () => {
   );
 });
 
+test('search finds the same jobs whether it takes its words for rare or for common', async () => {
+  const { items } = await list({});
+  const [{ db }, { orgId }] = [server.ctx, items[0]];
+  const words = fc.array(fc.constantFrom('jo', 'marlow', 'ma', '0', 'cv', '王', 'salem', 'boston', 'x'), {
+    minLength: 1,
+    maxLength: 3,
+  });
+  const few = fc.integer({ min: 1, max: 7 });
+  await fc.assert(
+    fc.asyncProperty(words, few, fc.record({ commonFrom: few, headRows: few }), async (typed, wanted, bounds) => {
+      const [q, jobs] = [typed.join(' '), db.selectFrom('jobs').where('orgId', '=', orgId)];
+      const read = (selection) => selection.select('instructions').orderBy('sortKey').limit(wanted).execute();
+      const rows = await searchJobs(db, { orgId, jobs, q, read, wanted }, bounds);
+      expect(namesIn(rows)).toEqual(namesIn(filterJobs(items, { q }, TODAY)).slice(0, wanted));
+    }),
+    { seed: 6, numRuns: 200 },
+  );
+});
+
 test.each(['status=Lost', 'due=soon', 'limit=0', 'limit=x', 'cursor=%00', 'assigneeId=me'])(
   '%s is refused',
   async (query) => {
@@ -102,6 +122,12 @@ test('search follows an edit', async () => {
   const { id, version } = jobs.tomorrow;
   await firm.dispatcher.patch(`/jobs/${id}`, { version, recipientName: 'Ada Quill' });
   expect([await found({ q: 'quill' }), await found({ q: 'петров' })]).toEqual([['tomorrow'], []]);
+});
+
+test('search still finds a job that has moved in the list, and keeps nothing of its old place', async () => {
+  expect(await found({ q: 'jordan', status: 'Cancelled' })).toEqual(['cancelledLast', 'cancelledFirst']);
+  const keysIn = (table) => server.ctx.db.selectFrom(table).select('sortKey').distinct().orderBy('sortKey').execute();
+  expect(await keysIn('jobTerms')).toEqual(await keysIn('jobs'));
 });
 
 test('pages miss and repeat nothing while jobs are being added', async () => {

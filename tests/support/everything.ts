@@ -26,8 +26,8 @@ export const socketEvents = modules.flatMap((module) => module.socketEvents ?? [
 
 export const SAM = { legalName: 'Samuel Chidi Okafor', address: '77 Quince Lane, Quincy, MA', licence: 'PS-Q8812' };
 
-export async function buildEverything(server) {
-  const firm = await buildFirm(server);
+export async function buildEverything(server, firm?) {
+  firm ??= await buildFirm(server);
   const sam = (firm.server = (await signIn(server, firm.server.email, 'Okafor’s phone')) as any);
   const [photo, device] = [await cornersPicture({ width: 90, height: 60 }), deviceOf(sam)];
   await sam.patch('/me', SAM);

@@ -1,3 +1,4 @@
+import { prepared } from '@/backend/core/prepared';
 import type { Db } from '@/backend/core/schema';
 import type { AffidavitFacts, SignedAffidavit } from '@/domain/affidavit';
 import type { Strokes } from '@/domain/affidavitSignature';
@@ -34,16 +35,19 @@ export function findAffidavit(db: Db, id: string): Promise<AffidavitRow | undefi
   return db.selectFrom('affidavits').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-/** Oldest first. */
-export async function listAffidavits(db: Db, jobId: string): Promise<Affidavit[]> {
-  const rows = await db
+const affidavitsOf = prepared<{ jobId: string }>()((db, { jobId }) =>
+  db
     .selectFrom('affidavits')
     .innerJoin('users', 'users.id', 'affidavits.signerId')
     .select(['affidavits.id', 'jobId', 'signerId', 'signedAt', 'pdfKey', 'sha256', 'evidenceIds'])
     .select(['displayName', 'email'])
     .where('jobId', '=', jobId)
-    .orderBy('number')
-    .execute();
+    .orderBy('number'),
+);
+
+/** Oldest first. */
+export async function listAffidavits(db: Db, jobId: string): Promise<Affidavit[]> {
+  const rows = await affidavitsOf(db, { jobId });
   return rows.map(({ displayName, email, evidenceIds, ...row }, index) => ({
     ...row,
     signerName: nameOf({ displayName, email }),

@@ -1,13 +1,14 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { listAffidavits } from '../affidavits/queries';
 import { listCaptures } from '../captures/queries';
 import { readHistory } from './history';
 import { keyOfDay } from './ordering';
-import { rarestMatches } from './search';
+import { searchJobs, type JobSelection } from './search';
 import { visibleTo } from '@/backend/core/access';
 import type { Context, Member } from '@/backend/core/context';
 import { toPage } from '@/backend/core/paging';
-import type { Database, Db, JobRow } from '@/backend/core/schema';
+import { prepared } from '@/backend/core/prepared';
+import type { Db, JobRow, UserRow } from '@/backend/core/schema';
 import type { Page } from '@/domain/fields';
 import type { HistoryEntry } from '@/domain/history';
 import {
@@ -20,23 +21,24 @@ import {
   type StatusEvent,
 } from '@/domain/job';
 import { holdersOf } from '@/domain/jobRules';
-import { queryWords } from '@/domain/jobSearch';
 import { LIMITS } from '@/domain/limits';
 import { addDays, dayIn } from '@/domain/time';
 import { nameOf } from '@/domain/vocabulary';
 
 const JOB_COLUMNS = jobRecord.omit({ assigneeName: true }).keyof().options;
+const LISTED_COLUMNS = [
+  ...JOB_COLUMNS.map((column) => `jobs.${column}` as const),
+  'sortKey',
+  'displayName',
+  'email',
+] as const;
 
 export async function timeZoneOf(db: Db, orgId: string): Promise<string> {
   return (await db.selectFrom('organizations').select('timeZone').where('id', '=', orgId).executeTakeFirstOrThrow())
     .timeZone;
 }
 
-async function filteredJobs(
-  { db, now }: Context,
-  actor: Member,
-  query: JobQuery,
-): Promise<SelectQueryBuilder<Database, 'jobs', object>> {
+async function filteredJobs({ db, now }: Context, actor: Member, query: JobQuery): Promise<JobSelection> {
   let jobs = db.selectFrom('jobs').where(visibleTo(actor));
   if (query.status) jobs = jobs.where('status', '=', query.status);
   if (query.assigneeId) jobs = jobs.where('assigneeId', '=', query.assigneeId);
@@ -46,34 +48,30 @@ async function filteredJobs(
     jobs = jobs.where('sortKey', '<', keyOfDay(query.due === 'today' ? addDays(today, 1) : today));
     if (query.due === 'today') jobs = jobs.where('sortKey', '>=', keyOfDay(today));
   }
-  if (query.q) {
-    const words = queryWords(query.q);
-    if (words.length === 0) return jobs.where((eb) => eb.lit(false));
-    for (const word of words) jobs = jobs.where('searchText', 'like', `% ${word}%`);
-    const matches = await rarestMatches(db, actor.orgId, words);
-    if (matches) jobs = jobs.where('jobs.sortKey', 'in', matches);
-  }
   return jobs;
 }
 
+type ListedRow = Omit<Job, 'assigneeName'> & Pick<JobRow, 'sortKey'> & Pick<UserRow, 'displayName' | 'email'>;
+
 export async function listJobs(ctx: Context, actor: Member, query: JobQuery): Promise<Page<Job>> {
-  const rows = await (
-    await filteredJobs(ctx, actor, query)
-  )
-    .leftJoin('users', 'users.id', 'jobs.assigneeId')
-    .select(JOB_COLUMNS.map((column) => `jobs.${column}` as const))
-    .select(['sortKey', 'displayName', 'email'])
-    .orderBy('sortKey')
-    .limit(query.limit + 1)
-    .execute();
+  const wanted = query.limit + 1;
+  const read = (selection: JobSelection): Promise<ListedRow[]> =>
+    selection
+      .leftJoin('users', 'users.id', 'jobs.assigneeId')
+      .select(LISTED_COLUMNS)
+      .orderBy('sortKey')
+      .limit(sql.lit(wanted))
+      .execute();
+  const jobs = await filteredJobs(ctx, actor, query);
+  const rows = await (query.q
+    ? searchJobs(ctx.db, { orgId: actor.orgId, jobs, q: query.q, read, wanted })
+    : read(jobs));
   return toPage(
     rows,
     query.limit,
     ({ sortKey }) => sortKey,
-    ({ sortKey, displayName, email, ...job }) => ({
-      ...job,
-      assigneeName: job.assigneeId && nameOf({ displayName, email }),
-    }),
+    ({ sortKey, displayName, email, ...job }) =>
+      Object.assign(job, { assigneeName: job.assigneeId && nameOf({ displayName, email }) }),
   );
 }
 
