@@ -92,7 +92,7 @@ export function LocationStatus({
   const folds = compact && look.retryLabel !== undefined;
   const open = folds ? (toggled?.phase === phase ? toggled.open : phase === 'asking') : !compact;
   const action = (label: string, onPress: () => void, variant: 'outline' | 'text' = 'text'): ReactNode => (
-    <Button label={label} onPress={onPress} variant={variant} compact />
+    <Button label={label} onPress={onPress} variant={variant} compact style={styles.action} />
   );
   return (
     <View role="group" aria-label="Location" style={[styles.panel, { backgroundColor: fill, borderColor: edge }]}>
@@ -142,11 +142,12 @@ export function LocationStatus({
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles((t) => ({
   panel: { gap: space.sm, padding: space.md, borderWidth: 1, borderRadius: radius.button },
   line: { flexDirection: 'row', gap: space.md },
   icon: { width: ICON, height: ICON, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1 },
   fold: { width: TOUCH, height: TOUCH, margin: (ICON - TOUCH) / 2, alignItems: 'center', justifyContent: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { backgroundColor: t.colors.card },
 }));

@@ -34,7 +34,9 @@ interface Props extends MapContent {
 
 const UNCOVERED = { top: 0, bottom: 0 };
 /** With less height than this in the clear, the buttons lie in a row. */
-const COLUMN_ROOM = 260;
+const COLUMN_ROOM = 250;
+/** That row, with the attribution under it. */
+const ROW_HEIGHT = 84;
 const CONTIGUOUS_US = [
   { lat: 47, lng: -117 },
   { lat: 28, lng: -75 },
@@ -63,14 +65,16 @@ function SizedMap({ ref, size, covered = UNCOVERED, ...props }: Props & { size: 
   const styles = useStyles();
   const scene = useScene(props);
   const [openingZoom] = useState(scene.online ? OPENING_ZOOM.online : OPENING_ZOOM.offline);
-  const { lat, lng, zoom } = cameraFraming(opening.length > 0 ? opening : CONTIGUOUS_US, size, covered, openingZoom);
+  const inRow = !still && size.height - covered.top - covered.bottom < COLUMN_ROOM;
+  const hidden = { ...covered, bottom: covered.bottom + (inRow ? ROW_HEIGHT : 0) };
+  const { lat, lng, zoom } = cameraFraming(opening.length > 0 ? opening : CONTIGUOUS_US, size, hidden, openingZoom);
   const framed = useMemo(() => ({ lat, lng, zoom }), [lat, lng, zoom]);
   const [chosen, setChosen] = useState<MapCamera>();
   const seen = useRef(framed);
 
   useImperativeHandle(ref, () => ({
     show(points, minZoom = ZOOM.min) {
-      const camera = cameraFraming(points, size, covered, Math.max(OPENING_ZOOM.online, minZoom));
+      const camera = cameraFraming(points, size, hidden, Math.max(OPENING_ZOOM.online, minZoom));
       setChosen({ ...camera, zoom: Math.max(camera.zoom, minZoom) });
     },
   }));
@@ -95,7 +99,7 @@ function SizedMap({ ref, size, covered = UNCOVERED, ...props }: Props & { size: 
       <MapEngine scene={scene} camera={chosen ?? framed} size={size} covered={covered} onEvent={onEvent} />
       <View style={[styles.corner, { bottom: covered.bottom }]}>
         {!still && (
-          <View style={[styles.controls, size.height - covered.top - covered.bottom < COLUMN_ROOM && styles.row]}>
+          <View style={[styles.controls, inRow && styles.row]}>
             <IconButton icon="add" label="Zoom in" onPress={() => zoomBy(1)} />
             <IconButton icon="remove" label="Zoom out" onPress={() => zoomBy(-1)} />
             {props.controls}
