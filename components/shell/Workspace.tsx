@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { areaOf, useAdmittedArea, useGuard } from '@/hooks/guard';
 import { useIsWide } from '@/hooks/layout';
@@ -9,7 +9,6 @@ import { Banners } from './Banners';
 import { signedIn } from './signedIn';
 import { StatusStrips } from './StatusStrips';
 
-const OutboxRuntime = signedIn('OutboxRuntime');
 const Rail = signedIn('Rail');
 const ListPane = signedIn('ListPane');
 const MemberServices = signedIn('MemberServices');
@@ -33,14 +32,6 @@ function Guard(): null {
   return null;
 }
 
-/** The queue starts with the first user and stays, since it also has work to do when they leave. */
-function Sending(): ReactElement | null {
-  const { user, lapsed } = useSession();
-  const [needed, setNeeded] = useState(false);
-  if (!needed && (user || lapsed)) setNeeded(true);
-  return needed ? <OutboxRuntime /> : null;
-}
-
 export function Workspace(): ReactElement {
   const styles = useStyles();
   const working = useAdmittedArea() === 'work';
@@ -60,7 +51,6 @@ export function Workspace(): ReactElement {
         </View>
       </StatusStrips>
       <Guard />
-      <Sending />
       {working && <MemberServices />}
       <Banners />
     </KeyboardAvoidingView>
