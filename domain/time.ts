@@ -17,7 +17,8 @@ export function isTimeZone(name: string): boolean {
 
 /** Hermes refuses some valid zone names. Those are shown in UTC, and labelled so. */
 function formatter(style: keyof typeof STYLES, zone: string): Intl.DateTimeFormat {
-  const key = `${style} ${zone}`;
+  // A device names its own zone, and each name is valid in countless mixes of letter case.
+  const key = `${style} ${zone.toLowerCase()}`;
   let made = formatters.get(key);
   if (!made) {
     made = new Intl.DateTimeFormat('en-US', { ...STYLES[style], timeZone: isTimeZone(zone) ? zone : 'UTC' });

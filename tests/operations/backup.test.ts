@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { createClient } from '../support/client';
 import { assignedJob, buildFirm, logAttempt, signAffidavit } from '../support/firm';
@@ -7,6 +8,9 @@ import { runCommand } from '../support/process';
 import { startTestServer } from '../support/server';
 import { freshStores, onSharedStores } from '../support/stores';
 import { expectWholeRecord, forThisTest, newPdf, scratchFolder } from './support';
+import { readConfig } from '@/backend/core/config';
+import { openStores } from '@/backend/core/openContext';
+import { writeBackup } from '@/backend/modules/backup/write';
 
 async function firmWithARecord() {
   const server = await forThisTest(startTestServer());
@@ -61,6 +65,20 @@ test('a backup taken under load restores into an empty folder, and from there on
     expect(evidence).toContainEqual(early);
     expect(evidence.length).toBeGreaterThan(1);
   }
+});
+
+test('a backup restores after other tools have added a table, or made ours again in another order', async () => {
+  const { server, firm, job } = await firmWithARecord();
+  await sql`create table replication as select 1 as seq`.execute(server.ctx.db);
+  const stores = await openStores(readConfig(server.env));
+  onTestFinished(stores.database.close);
+  // pg_restore makes tables in the order of their names.
+  const database = { ...stores.database, tableNames: async (db) => (await stores.database.tableNames(db)).sort() };
+  const file = path.join(scratchFolder(), 'backup.zip');
+  await writeBackup({ ...stores, database }, file);
+
+  const dispatcher = createClient(await restored(file, false), firm.dispatcher.token);
+  expect(await dispatcher.get(`/jobs/${job.id}`)).toEqual(await firm.dispatcher.get(`/jobs/${job.id}`));
 });
 
 test('restore refuses a damaged archive and a target in use, and changes nothing', async () => {

@@ -9,6 +9,7 @@ import { AppError } from '@/backend/core/errors';
 import { route, type Route } from '@/backend/core/route';
 import type { Db } from '@/backend/core/schema';
 import { loadMe } from '@/backend/modules/people/me';
+import { lockUser } from '@/backend/modules/people/team';
 import { AUTH, newPasskeyInput, passkeyCreation, passkeyNameInput, passkeyRecord, type Passkey } from '@/domain/auth';
 import { idParams, pageOf } from '@/domain/fields';
 
@@ -67,6 +68,7 @@ export const passkeyRoutes: Route[] = [
       const { nonce, ...enrolment } = await checkAttestation(ctx, actor.sessionId, body.passkey);
       return ctx.write(async (tx) => {
         // The session may have been ended, or the account deleted, while the attestation was checked.
+        await lockUser(tx, { id: actor.id });
         await liveActor(tx.db, ctx, actor.sessionId);
         await spendChallenge(tx, nonce);
         requireRoom(await passkeysOf(tx.db, actor));

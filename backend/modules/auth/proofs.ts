@@ -8,24 +8,14 @@ import { checkAssertion, spendChallenge } from './webauthn';
 import type { Context, Tx } from '@/backend/core/context';
 import { AppError } from '@/backend/core/errors';
 import type { UserRow } from '@/backend/core/schema';
+import { lockUser } from '@/backend/modules/people/team';
 import type { PasskeyAssertion, Proof } from '@/domain/auth';
 
 const PASSKEY_REFUSED = 'Passkey refused';
 const ONE_REFUSAL_LOGGED_PER_MS = 60_000;
 
-type Claimant = Pick<UserRow, 'id' | 'email' | 'active'>;
 /** A refusal is returned, so that what it counted and logged is committed. */
-type Check = (tx: Tx) => Promise<Claimant | AppError>;
-
-/** Holds the row, so that a deletion or deactivation cannot miss the session that is about to open. */
-function lockUser({ db }: Tx, by: { id: string } | { email: string }): Promise<Claimant | undefined> {
-  return db
-    .updateTable('users')
-    .set((eb) => ({ active: eb.ref('active') }))
-    .where((eb) => eb.and(by))
-    .returning(['id', 'email', 'active'])
-    .executeTakeFirst();
-}
+type Check = (tx: Tx) => Promise<UserRow | AppError>;
 
 function codeCheck(email: string, code: string, caller: Caller): Check {
   return async (tx) => {
@@ -38,7 +28,7 @@ function codeCheck(email: string, code: string, caller: Caller): Check {
       tx.db
         .insertInto('users')
         .values({ id: randomUUID(), authSubject: randomUUID(), email, createdAt: tx.now })
-        .returning(['id', 'email', 'active'])
+        .returningAll()
         .executeTakeFirstOrThrow()
     );
   };
@@ -55,6 +45,8 @@ async function passkeyCheck(ctx: Context, given: PasskeyAssertion, caller: Calle
   const signed = await checkAssertion(ctx, stored, given);
 
   return async (tx) => {
+    const user = await lockUser(tx, { id: stored.userId });
+    if (!user || user.deletedAt) throw new AppError('passkeyRefused');
     if (!signed) {
       // No limit stops these, since a stranger could lock the owner out with it. So they must not flood the log.
       const logged = await tx.db
@@ -67,14 +59,13 @@ async function passkeyCheck(ctx: Context, given: PasskeyAssertion, caller: Calle
       return new AppError('passkeyRefused');
     }
     await spendChallenge(tx, signed.nonce);
-    const user = await lockUser(tx, { id: stored.userId });
     const stillHeld = await tx.db
       .updateTable('passkeys')
       .set({ counter: signed.counter, lastUsedAt: tx.now })
       .where('id', '=', stored.id)
       .returning('id')
       .executeTakeFirst();
-    if (!stillHeld || !user) throw new AppError('passkeyRefused');
+    if (!stillHeld) throw new AppError('passkeyRefused');
     if (email && email !== user.email) return new AppError('passkeyRefused', 'That passkey is for another account.');
     return user;
   };

@@ -1,8 +1,6 @@
-import { once } from 'node:events';
 import type { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
-import { promisify } from 'node:util';
-import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
+import { openPromise, type Entry, type ZipFile } from 'yauzl';
 import { BACKUP_FORMAT, digestOf, fileEntry, MANIFEST, manifestSchema, tableEntry, type Manifest } from './format';
 import { OperatorError } from '@/backend/core/config';
 
@@ -14,17 +12,12 @@ export interface Backup {
 
 async function check(zip: ZipFile): Promise<Backup> {
   const entries = new Map<string, Entry>();
-  zip.on('entry', (entry: Entry) => {
-    entries.set(entry.fileName, entry);
-    zip.readEntry();
-  });
-  zip.readEntry();
-  await once(zip, 'end');
+  for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
 
   const open = async (name: string): Promise<Readable> => {
     const entry = entries.get(name);
     if (!entry) throw new Error(`${name} is missing`);
-    return new Promise((resolve, reject) => zip.openReadStream(entry, (error, stream) => (error ? reject(error) : resolve(stream))));
+    return zip.openReadStreamPromise(entry);
   };
   const manifest = manifestSchema.parse(await json(await open(MANIFEST)));
   if (manifest.format > BACKUP_FORMAT) throw new Error('it is from a newer release');
@@ -41,8 +34,10 @@ async function check(zip: ZipFile): Promise<Backup> {
 /** Opens a backup and checks every hash in it. */
 export async function openBackup(file: string): Promise<Backup> {
   try {
-    return await check(await promisify<string, Options, ZipFile>(yauzl.open)(file, { lazyEntries: true, autoClose: false }));
+    return await check(await openPromise(file, { autoClose: false }));
   } catch (error) {
-    throw new OperatorError(`${file} is damaged or is not a backup: ${(error as Error).message}. Nothing was restored.`);
+    throw new OperatorError(
+      `${file} is damaged or is not a backup: ${(error as Error).message}. Nothing was restored.`,
+    );
   }
 }

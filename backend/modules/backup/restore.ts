@@ -15,7 +15,11 @@ const ROWS_PER_INSERT = 250;
 
 async function fillTable(db: Db, backup: Backup, table: string): Promise<void> {
   const rows: never[] = [];
-  const flush = (): Promise<unknown> => db.insertInto(table as keyof Database).values(rows.splice(0)).execute();
+  const flush = (): Promise<unknown> =>
+    db
+      .insertInto(table as keyof Database)
+      .values(rows.splice(0))
+      .execute();
   // Not node:readline, which in later Node releases also breaks at U+2028, a character that JSON leaves as it is.
   let unfinished = '';
   for await (const text of (await backup.open(tableEntry(table))).setEncoding('utf8')) {
@@ -29,17 +33,20 @@ async function fillTable(db: Db, backup: Backup, table: string): Promise<void> {
 /** Fills the schema that the backup was made with; the server's next start migrates it onwards. */
 export async function restoreBackup(stores: Stores, backup: Backup): Promise<void> {
   const { database, storage } = stores;
-  const { schemaVersion, tables, files } = backup.manifest;
+  const { schemaVersion, files } = backup.manifest;
   if (schemaVersion > migrations.length) throw new OperatorError('This backup is from a newer release. Upgrade first.');
 
   const kept: string[] = [];
   try {
     await database.exclusively(async (db) => {
-      if ((await database.tableNames(db)).length > 0) throw new OperatorError('The database is in use. Restore needs an empty one.');
-      if ((await storage.open(SECRETS_KEY))?.destroy()) throw new OperatorError('The file store is in use. Restore needs an empty one.');
+      if ((await database.tableNames(db)).length > 0)
+        throw new OperatorError('The database is in use. Restore needs an empty one.');
+      if ((await storage.open(SECRETS_KEY))?.destroy())
+        throw new OperatorError('The file store is in use. Restore needs an empty one.');
       await migrate(db, database.dialect, migrations.slice(0, schemaVersion));
       await db.deleteFrom('serverFacts').execute();
-      for (const { name } of tables) await fillTable(db, backup, name);
+      // Not the backup's own list: its database may have held other tables, or had ours in another order.
+      for (const name of await database.tableNames(db)) await fillTable(db, backup, name);
       // The keys come first in the backup and last here: they mark a file store as in use.
       for (const file of files.toReversed()) {
         const tempPath = tempPathIn(stores);

@@ -33,6 +33,19 @@ export function findMember(db: Db, orgId: string, id: string): Promise<UserRow |
     .executeTakeFirst();
 }
 
+/** Holds the row, so that a deletion or deactivation cannot miss what this transaction gives the user. */
+export function lockUser(
+  { db }: Tx,
+  by: { id: string; orgId?: string } | { email: string },
+): Promise<UserRow | undefined> {
+  return db
+    .updateTable('users')
+    .set((eb) => ({ active: eb.ref('active') }))
+    .where((eb) => eb.and(by))
+    .returningAll()
+    .executeTakeFirst();
+}
+
 /** Changes to one team take turns, so that two dispatchers cannot each remove the other. */
 export async function lockTeam(tx: Tx, orgId: string): Promise<void> {
   await tx.db
