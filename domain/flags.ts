@@ -5,16 +5,22 @@ import { countOf } from './text';
 import type { Flag, NoLocationCause } from './vocabulary';
 
 export type FlaggedCapture = Pick<LocationRecord, 'flags' | 'late'> &
-  Partial<Pick<LocationRecord, 'accuracyM' | 'clockOffsetMs' | 'noLocationCause' | 'noLocationNote'>> & {
+  Partial<
+    Pick<LocationRecord, 'at' | 'fixAt' | 'accuracyM' | 'clockOffsetMs' | 'noLocationCause' | 'noLocationNote'>
+  > & {
     /** Of an attempt. */
     counts?: boolean;
   };
 
 export interface FlagDescription {
-  id: Flag | 'late';
+  id: Flag | 'earlierFix' | 'late';
   label: string;
   detail: string;
 }
+
+const EARLIER_FIX_MS = 60_000;
+
+const fixAgeMs = ({ at, fixAt }: FlaggedCapture): number => (at && fixAt ? Date.parse(at) - Date.parse(fixAt) : 0);
 
 export const NO_LOCATION_REASONS: Record<NoLocationCause, string> = {
   denied: 'Location permission was not given.',
@@ -70,6 +76,10 @@ const WORDS: Record<FlagDescription['id'], [label: string, detail: (capture: Fla
   jobChanged: ['Job changed since', () => 'The job’s address or expected code differs from what the device showed.'],
   unsigned: ['Unsigned', () => 'It came from a signed-in session, but with no device signature.'],
   unverified: ['Signature not verified', () => 'Its device signature does not match what was received.'],
+  earlierFix: [
+    'Earlier fix',
+    (capture) => `The position is dated ${formatSpan(fixAgeMs(capture))} before the capture.`,
+  ],
   late: [
     'Late arrival',
     ({ counts }) =>
@@ -80,6 +90,8 @@ const WORDS: Record<FlagDescription['id'], [label: string, detail: (capture: Fla
 };
 
 export function describeFlags(capture: FlaggedCapture): FlagDescription[] {
-  const ids: FlagDescription['id'][] = capture.late ? [...capture.flags, 'late'] : capture.flags;
+  const ids: FlagDescription['id'][] = [...capture.flags];
+  if (fixAgeMs(capture) > EARLIER_FIX_MS) ids.push('earlierFix');
+  if (capture.late) ids.push('late');
   return ids.map((id) => ({ id, label: WORDS[id][0], detail: WORDS[id][1](capture) }));
 }

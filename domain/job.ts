@@ -57,7 +57,11 @@ const version = z.int('Send the version of the job that you are changing.').min(
 /** With an `id`, a repeated request makes one job. */
 export const jobInput = jobFields.extend({
   id: uuid.optional(),
-  instructions: jobFields.shape.instructions.default(''),
+  instructions: jobFields.shape.instructions.nullish().transform((text) => text ?? ''),
+  receivedAt: jobFields.shape.receivedAt
+    .nullable()
+    .transform((day) => day ?? undefined)
+    .optional(),
   priority: jobFields.shape.priority.default('normal'),
 });
 export type JobInput = z.output<typeof jobInput>;

@@ -8,7 +8,8 @@ import {
 import type { AffidavitDetails, AffidavitDraft, SignedAffidavit } from '@/domain/affidavit';
 import type { Strokes } from '@/domain/affidavitSignature';
 import type { JobDetail } from '@/domain/job';
-import { failedWith, jobKeys } from '@/hooks/jobs';
+import { failedWith } from '@/hooks/failure';
+import { jobKeys } from '@/hooks/jobs';
 import { useMe } from '@/hooks/session';
 import { signDraft } from '@/services/affidavits';
 import { api, type ApiFailure } from '@/services/api';

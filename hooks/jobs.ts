@@ -1,8 +1,8 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import type { ErrorCode } from '@/domain/errors';
 import type { JobDetail, JobEdit, JobInput } from '@/domain/job';
 import { versionToSend } from '@/domain/jobRules';
 import type { StatusAction } from '@/domain/vocabulary';
+import { failedWith } from '@/hooks/failure';
 import { useMe } from '@/hooks/session';
 import { api, ApiFailure } from '@/services/api';
 import { haptics } from '@/services/haptics';
@@ -11,9 +11,6 @@ import { detailQuery, reloadJob, settleJob, storeJob } from '@/services/jobs';
 export { heldJob, jobKeys, settleJob } from '@/services/jobs';
 
 export type JobChange<Input> = UseMutationResult<JobDetail, Error, Input>;
-
-export const failedWith = (error: unknown, code: ErrorCode): boolean =>
-  error instanceof ApiFailure && error.code === code;
 
 /** Why a change was not made, for a banner or a notice. */
 export function describeFailure(error: Error): { title: string; detail?: string } {

@@ -53,7 +53,7 @@ function handlerFor(ctx: Context, route: Route, { authenticator, throttle }: Gat
     }
     const params = route.params?.safeParse(req.params);
     if (params?.error) throw new AppError('notFound');
-    const query = route.query && parseInput(route.query, req.query);
+    const query = route.query && parseInput(route.query, withoutBlanks(req.query));
     if (route.body) await readJson(req, res);
     const body = route.body && parseInput(route.body, req.body ?? {});
 
@@ -101,4 +101,9 @@ export function createApp(ctx: Context, routes: Route[], gate: Gate, pages: Requ
   for (const route of routes) app[route.method](route.path, handlerFor(ctx, route, gate));
   app.use(pages, () => Promise.reject(new AppError('notFound')));
   return app.use(errorHandler(ctx));
+}
+
+/** `?status=` asks for no filter. */
+function withoutBlanks(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }

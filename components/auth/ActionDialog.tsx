@@ -2,7 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
-import { failedWith } from '@/hooks/jobs';
+import { failedWith } from '@/hooks/failure';
 import { FreshProof } from './FreshProof';
 
 interface Props extends Omit<ComponentProps<typeof Dialog>, 'loading'> {

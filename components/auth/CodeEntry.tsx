@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { CodeBoxes } from '@/components/ui/CodeBoxes';
 import { Notice } from '@/components/ui/Notice';
 import { AUTH } from '@/domain/auth';
-import { failedWith } from '@/hooks/jobs';
+import { failedWith } from '@/hooks/failure';
 import { useProof, useRequestCode, useSecondsToResend, type Purpose } from '@/hooks/signIn';
 import type { AwaitedCode } from '@/services/auth/signIn';
 import { MailNotice } from './MailNotice';

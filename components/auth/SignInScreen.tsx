@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { signedIn } from '@/components/shell/signedIn';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -7,11 +8,12 @@ import { useSession } from '@/hooks/session';
 import { choosesServer, isSecure } from '@/hooks/signIn';
 import { AuthPage } from './AuthPage';
 import { EmailForm } from './EmailForm';
-import { LapsedNotice } from './LapsedNotice';
 import { ServerForm } from './ServerForm';
 
+const LapsedNotice = signedIn('LapsedNotice');
+
 export function SignInScreen(): ReactElement {
-  const { serverUrl } = useSession();
+  const { serverUrl, lapsed } = useSession();
   const { server: linked } = useLocalSearchParams<{ server?: string }>();
   const [changing, setChanging] = useState(false);
   const invited = linked && linked !== serverUrl ? String(linked) : undefined;
@@ -27,7 +29,7 @@ export function SignInScreen(): ReactElement {
     <AuthPage
       title="Sign in"
       subtitle="No password: we e-mail you a code."
-      notices={<LapsedNotice />}
+      notices={lapsed && <LapsedNotice />}
       footer={
         choosesServer && (
           <Card padded={false}>

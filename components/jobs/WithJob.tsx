@@ -5,7 +5,8 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { JobDetail } from '@/domain/job';
-import { failedWith, useJob } from '@/hooks/jobs';
+import { failedWith } from '@/hooks/failure';
+import { useJob } from '@/hooks/jobs';
 import { JobGone } from './JobGone';
 
 interface Props {

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useConversation, useMessages } from '@/hooks/chat';
-import { failedWith } from '@/hooks/jobs';
+import { failedWith } from '@/hooks/failure';
 import { subjectOf } from '@/utils/chat';
 import { Composer } from './Composer';
 import { Thread } from './Thread';

@@ -1,4 +1,4 @@
-/** An outside client that sends no optional field, over plain `fetch`. The tests follow one job, in order. */
+/** An outside client that leaves every optional field out or empty, over plain `fetch`. The tests follow one job, in order. */
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { hashOf } from '../support/evidence';
@@ -72,7 +72,7 @@ test('founds a firm and builds its team', async () => {
 });
 
 test('creates, edits, finds and assigns a job', async () => {
-  job = await call(office, 'POST /jobs', jobFields());
+  job = await call(office, 'POST /jobs', jobFields({ instructions: null, receivedAt: null }));
   hasFields(job, 'orgId lat lng instructions priority expectedBarcode assigneeId createdBy createdAt updatedAt');
   const edit = { version: job.version, expectedBarcode: 'ABC123' };
   await call(office, `PATCH /jobs/${job.id}`, edit);
@@ -84,7 +84,10 @@ test('creates, edits, finds and assigns a job', async () => {
   await change(helper, 'assign', { assigneeId: field.id }, 403);
   for (const action of ['accept', 'start']) await change(helper, 'status', { action });
   await change(helper, 'status', { action: 'markNonServed' }, 422);
-  const { items } = await call(field, `GET /jobs?status=InProgress&assigneeId=${helper.id}&q=marlow&limit=1`);
+  const { items } = await call(
+    field,
+    `GET /jobs?status=InProgress&assigneeId=${helper.id}&q=marlow&limit=1&due=&cursor=`,
+  );
   expect(items).toMatchObject([{ id: job.id, expectedBarcode: 'ABC123', priority: 'rush' }]);
 });
 

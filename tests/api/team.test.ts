@@ -95,7 +95,7 @@ test('sight of a job follows its holder to another server', async () => {
 
 test('a server who becomes a sub-server loses their own, at once and on the same token', async () => {
   const job = await subServersJob();
-  for (const parentServerId of [undefined, firm.server.id, firm.subServer.id]) {
+  for (const parentServerId of [null, firm.server.id, firm.subServer.id]) {
     const { body } = await edit(firm.dispatcher, firm.server, { role: 'subServer', parentServerId });
     expect(body.error.fields).toHaveProperty('parentServerId');
   }
