@@ -73,6 +73,7 @@ export const pageQuery = z.object({
     .regex(/^[\w.:-]{1,200}$/, 'That is not a cursor.')
     .optional(),
 });
+export type PageQuery = z.output<typeof pageQuery>;
 
 export interface Page<Item> {
   items: Item[];

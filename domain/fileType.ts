@@ -1,4 +1,5 @@
 /** What a file is, judged by its first bytes. The app and the server refuse the same files in the same words. */
+import { ERRORS } from './errors';
 import { LIMITS, type FileType } from './limits';
 
 /** How much of a file `sniffFile` looks at. */
@@ -43,7 +44,7 @@ export function fileRefusal(head: Uint8Array, sizeBytes: number): FileRefusal | 
   const type = sniffFile(head);
   if (type === 'image/heic') return { code: 'unsupportedType', message: 'This is a HEIC photo. Send it as a JPEG.' };
   if (type && type !== 'image/other') return null;
-  return { code: 'unsupportedType', message: 'Only PDF, JPEG and PNG files are accepted.' };
+  return { code: 'unsupportedType', message: ERRORS.unsupportedType.message };
 }
 
 export const EXTENSIONS: Record<FileType, string> = {

@@ -1,5 +1,5 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { formatAge } from '@/domain/time';
+import { useSyncExternalStore } from 'react';
+import { useAge } from '@/hooks/ticking';
 import { queryClient } from '@/services/queryCache';
 
 /** The query that fetches everything kept for reading offline. Its data is the time at which it last finished. */
@@ -11,11 +11,5 @@ const syncedAt = (): number | undefined => queryClient.getQueryData<number>(SYNC
 
 /** "5 min ago", or null if the device has never synced. */
 export function useLastSynced(): string | null {
-  const at = useSyncExternalStore(subscribe, syncedAt);
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 30_000);
-    return () => clearInterval(timer);
-  }, []);
-  return at === undefined ? null : formatAge(now - at);
+  return useAge(useSyncExternalStore(subscribe, syncedAt));
 }

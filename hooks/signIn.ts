@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { AUTH, type Proof } from '@/domain/auth';
+import { useTicking } from '@/hooks/ticking';
 import { api } from '@/services/api';
 import { device } from '@/services/auth/device';
 import { askForPasskey } from '@/services/auth/passkeys';
@@ -46,19 +46,14 @@ export function useAwaitedCode(): AwaitedCode | null | undefined {
   return useStore(awaitedCodeStore).awaited;
 }
 
-function everySecond(listener: () => void): () => void {
-  const timer = setInterval(listener, 1000);
-  return () => clearInterval(timer);
-}
-
 export function useIsStillGood(code?: AwaitedCode | null): boolean {
-  return useSyncExternalStore(everySecond, () => code != null && Date.now() < code.sentAt + AUTH.codeMs);
+  return useTicking(1000, (now) => code != null && now < code.sentAt + AUTH.codeMs);
 }
 
 export function useSecondsToResend({ sentAt }: AwaitedCode): number {
-  return useSyncExternalStore(everySecond, () => {
+  return useTicking(1000, (now) => {
     // A clock that was put back must not lengthen the wait.
-    const waited = Math.abs(Date.now() - sentAt);
+    const waited = Math.abs(now - sentAt);
     return Math.max(0, Math.ceil((AUTH.resendAfterMs - waited) / 1000));
   });
 }

@@ -2,7 +2,8 @@ import { createContext, useContext, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { palettes, type Scheme, type Theme } from '@/constants/theme';
-import { chooseTheme, loadThemeChoice, themeStore, type ThemeChoice } from '@/services/theme';
+import type { ThemeChoice } from '@/domain/vocabulary';
+import { loadThemeChoice, themeStore } from '@/services/theme';
 
 export const ThemeContext = createContext<Theme>(palettes.dark);
 
@@ -10,8 +11,8 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-export function useThemeChoice(): [ThemeChoice, (choice: ThemeChoice) => void] {
-  return [useStore(themeStore, (state) => state.choice), chooseTheme];
+export function useThemeChoice(): ThemeChoice {
+  return useStore(themeStore, (state) => state.choice);
 }
 
 /** For the root: the theme in force, or null until the stored choice is read. */

@@ -4,7 +4,8 @@ import type { Me } from '@/domain/people';
 import { api } from './api';
 import { refused } from './auth/transport';
 import { session, sessionStore } from './session';
-import { chooseTheme, themeStore, type ThemeChoice } from './theme';
+import { chooseTheme, themeStore } from './theme';
+import type { ThemeChoice } from '@/domain/vocabulary';
 
 /** Holds the id of a user whose choice of theme the server has yet to hear. */
 const UNSENT_THEME = 'theme-unsent';

@@ -1,4 +1,5 @@
 /** The app's one socket, on the real clock and network. */
+import { clock } from './clock';
 import { link } from '@/services/link';
 import { api } from './api';
 import { transport } from './auth/transport';
@@ -19,11 +20,7 @@ export const socket = new SocketMachine({
     line.onclose = () => events.closed();
     return line;
   },
-  after(ms, task) {
-    const timer = setTimeout(task, ms);
-    return () => clearTimeout(timer);
-  },
-  random: Math.random,
+  ...clock,
 });
 
 export function onFrame<Data>(type: string, listener: (data: Data) => void): () => void {

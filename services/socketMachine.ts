@@ -1,3 +1,5 @@
+import type { Clock } from './clock';
+
 export interface Frame {
   type: string;
   data?: unknown;
@@ -14,13 +16,10 @@ export interface LinkEvents {
   closed(): void;
 }
 
-export interface SocketDeps {
+export interface SocketDeps extends Omit<Clock, 'now'> {
   /** A token that the server has just accepted. */
   token(): Promise<string>;
   dial(token: string, events: LinkEvents): Link;
-  /** Runs `task` after `ms`, and gives a way to cancel it. */
-  after(ms: number, task: () => void): () => void;
-  random(): number;
 }
 
 export type SocketState = 'stopped' | 'connecting' | 'open' | 'waiting';

@@ -1,10 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand/vanilla';
+import { THEMES, type ThemeChoice } from '@/domain/vocabulary';
 
-const CHOICES = ['system', 'light', 'dark'] as const;
 const KEY = 'theme';
-
-export type ThemeChoice = (typeof CHOICES)[number];
 
 export const themeStore = createStore<{ choice: ThemeChoice; loaded: boolean }>(() => ({
   choice: 'system',
@@ -14,7 +12,7 @@ export const themeStore = createStore<{ choice: ThemeChoice; loaded: boolean }>(
 /** Storage that fails costs only the preference, so it must not stop the launch. */
 export async function loadThemeChoice(): Promise<void> {
   const stored = await AsyncStorage.getItem(KEY).catch(() => null);
-  themeStore.setState({ choice: CHOICES.find((choice) => choice === stored) ?? 'system', loaded: true });
+  themeStore.setState({ choice: THEMES.find((choice) => choice === stored) ?? 'system', loaded: true });
 }
 
 export function chooseTheme(choice: ThemeChoice): void {

@@ -34,7 +34,7 @@ const TEAM_ROWS = {
 
 export function SettingsScreen(): ReactElement {
   const { displayName, email, role, pushEnabled } = useMe();
-  const [theme] = useThemeChoice();
+  const theme = useThemeChoice();
   const unsent = useUnsentCount();
   const team = role && TEAM_ROWS[role];
   return (

@@ -7,7 +7,6 @@ export interface Api {
   url(path: string, query?: Query): string;
   get<Reply>(path: string, query?: Query): Promise<Reply>;
   post<Reply>(path: string, body?: unknown): Promise<Reply>;
-  put<Reply>(path: string, body?: unknown): Promise<Reply>;
   patch<Reply>(path: string, body?: unknown): Promise<Reply>;
   delete<Reply = void>(path: string, body?: unknown): Promise<Reply>;
   /**
@@ -52,7 +51,6 @@ export function createApi(session: Session, transport: Transport): Api {
     authorized,
     get: (path, query) => authorized((accessToken) => transport({ method: 'GET', url: url(path, query), accessToken })),
     post: withBody('POST'),
-    put: withBody('PUT'),
     patch: withBody('PATCH'),
     delete: withBody('DELETE'),
     anonymous: (method, path, body) => transport({ method, url: url(path), body }),

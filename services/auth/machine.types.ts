@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { Clock } from '../clock';
 import type { Proof } from '@/domain/auth';
 import type { Me } from '@/domain/people';
 import type { Device } from './device.types';
@@ -11,12 +12,6 @@ export interface SessionState {
   serverUrl: string;
   /** Whose session ended without their signing out. Their drafts and queue are still on the device. */
   lapsed: { user: Me; reason: TokenRefusal } | null;
-}
-
-export interface Clock {
-  now(): number;
-  /** Returns the function that cancels. */
-  after(ms: number, task: () => void): () => void;
 }
 
 export interface SessionDependencies {

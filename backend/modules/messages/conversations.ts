@@ -5,7 +5,7 @@ import { crewOf, dispatchersOf, visibleTo } from '@/backend/core/access';
 import type { Member } from '@/backend/core/context';
 import { toPage } from '@/backend/core/paging';
 import type { Db } from '@/backend/core/schema';
-import type { Page } from '@/domain/fields';
+import type { Page, PageQuery } from '@/domain/fields';
 import type { Conversation } from '@/domain/message';
 import { nameOf } from '@/domain/vocabulary';
 
@@ -97,7 +97,7 @@ async function quietPlaces(db: Db, actor: Member, after: string, count: number):
 export async function listConversations(
   db: Db,
   actor: Member,
-  { limit, cursor = ACTIVE }: { limit: number; cursor?: string },
+  { limit, cursor = ACTIVE }: PageQuery,
 ): Promise<Page<Conversation>> {
   const pastActive = cursor.startsWith(QUIET);
   const active = pastActive ? [] : await activePlaces(db, actor, cursor.slice(1), limit + 1);

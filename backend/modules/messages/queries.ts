@@ -1,7 +1,7 @@
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { toPage } from '@/backend/core/paging';
 import type { Database, Db } from '@/backend/core/schema';
-import type { Page } from '@/domain/fields';
+import type { Page, PageQuery } from '@/domain/fields';
 import type { Message } from '@/domain/message';
 import { nameOf } from '@/domain/vocabulary';
 
@@ -33,7 +33,7 @@ export async function messagesById(db: Db, ids: string[]): Promise<Message[]> {
 export async function listMessages(
   db: Db,
   conversationId: string,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Page<Message>> {
   const filter: Filter = (eb) =>
     eb.and([eb('messages.conversationId', '=', conversationId), ...(cursor ? [eb('seq', '<', Number(cursor))] : [])]);

@@ -6,7 +6,7 @@ import { AppError } from '@/backend/core/errors';
 import type { Mail } from '@/backend/core/mail';
 import { toPage } from '@/backend/core/paging';
 import type { Task } from '@/backend/core/route';
-import type { Page } from '@/domain/fields';
+import type { Page, PageQuery } from '@/domain/fields';
 import type { Invite } from '@/domain/people';
 import { canManage, invitableRoles, TEAM_LIMITS, type InviteInput } from '@/domain/team';
 import { nameOf, ROLE_LABELS } from '@/domain/vocabulary';
@@ -115,7 +115,7 @@ export async function sendInvite(ctx: Context, actor: Member, input: InviteInput
 export async function listInvites(
   { db, now }: Context,
   actor: Member,
-  { limit, cursor = '' }: { limit: number; cursor?: string },
+  { limit, cursor = '' }: PageQuery,
 ): Promise<Page<Invite>> {
   const rows = await openInvites(db, now().toISOString())
     .where('orgId', '=', actor.orgId)
