@@ -84,7 +84,7 @@ const WORDS: Record<FlagDescription['id'], [label: string, detail: (capture: Fla
     'Late arrival',
     ({ counts }) =>
       counts
-        ? 'It was uploaded while the job was reassigned. The job has since been handed back.'
+        ? 'It was uploaded after the job had moved on. The job has since been handed back.'
         : 'It was uploaded after the job had been reassigned or closed, and changed no status.',
   ],
 };

@@ -54,7 +54,15 @@ function handlerFor(ctx: Context, route: Route, { authenticator, throttle }: Gat
     const params = route.params?.safeParse(req.params);
     if (params?.error) throw new AppError('notFound');
     const query = route.query && parseInput(route.query, withoutBlanks(req.query));
-    if (route.body) await readJson(req, res);
+    if (route.body) {
+      const wasWhole = req.complete;
+      await readJson(req, res);
+      // A body can be held back until after its sender was signed out or demoted.
+      if (actor && !wasWhole && route.access !== 'public') {
+        actor = await authenticator.bySession(ctx, actor.sessionId);
+        requireAccess(actor, route.access);
+      }
+    }
     const body = route.body && parseInput(route.body, req.body ?? {});
 
     const reply = await route.handle({ ctx, actor, params: params?.data, query, body, req, res });

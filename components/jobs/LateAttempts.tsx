@@ -11,10 +11,10 @@ import { useMembers } from '@/hooks/people';
 import { useMe } from '@/hooks/session';
 import { ChangeFailure } from './ChangeFailure';
 
-/** Attempts that reached the office after their author had lost the job. Unseen, they get a recipient served twice. */
+/** Attempts that reached the office after the job had moved on. Unseen, they get a recipient served twice. */
 export function LateAttempts({ job }: { job: JobDetail }): ReactElement {
   const authors = [...new Set(job.attempts.map(({ byUserId }) => byUserId))].filter(
-    (id) => id !== job.assigneeId && awaitingHandBack(job.attempts, id).length > 0,
+    (id) => awaitingHandBack(job.attempts, id).length > 0,
   );
   return (
     <>
@@ -31,6 +31,7 @@ function FromAuthor({ job, authorId }: { job: JobDetail; authorId: string }): Re
   const late = awaitingHandBack(job.attempts, authorId);
   const served = late.some(({ outcome }) => SERVED_OUTCOMES.includes(outcome));
   const name = job.names[authorId];
+  const loser = authorId !== job.assigneeId && job.assigneeName;
   const offered = onTeam && canHandBack(me, job, authorId);
 
   function handBack(opened: JobDetail): void {
@@ -43,7 +44,7 @@ function FromAuthor({ job, authorId }: { job: JobDetail; authorId: string }): Re
         tone={served ? 'danger' : 'warning'}
         icon="time"
         title={served ? `${name} reports having served this job` : `${countOf(late.length, 'late attempt')} by ${name}`}
-        message="Their work reached the office after the job had left them. It counts only if a dispatcher hands the job back."
+        message="Their work reached the office after the job had moved on. It counts only if a dispatcher hands the job back."
         action={offered ? { label: 'Hand back', onPress: () => setAsked(job) } : undefined}
       />
       {asked && (
@@ -51,7 +52,7 @@ function FromAuthor({ job, authorId }: { job: JobDetail; authorId: string }): Re
           visible
           icon="return-up-back"
           title={`Hand back to ${name}?`}
-          message={`Their ${served ? 'serve' : 'late work'} will count.${job.assigneeName ? ` ${job.assigneeName} loses the job, and is told.` : ''}`}
+          message={`Their ${served ? 'serve' : 'late work'} will count.${loser ? ` ${loser} loses the job, and is told.` : ''}`}
           confirmLabel="Hand back"
           cancelLabel="Not now"
           loading={change.isPending}

@@ -65,7 +65,8 @@ export async function assignJob(
       ? new AppError('ruleViolated', 'Assign to an active server. Sub-servers take their jobs from their own server.')
       : new AppError('forbidden', 'You can assign only to your own active sub-servers.');
   }
-  if (candidate.id === job.assigneeId) throw new AppError('ruleViolated', 'That person already has this job.');
+  if (candidate.id === job.assigneeId && !canHandBack(actor, detail, candidate.id))
+    throw new AppError('ruleViolated', 'That person already has this job.');
 
   const next = await recordEvents(tx, job, actor.id, handOver(job, candidate.id, detail.attempts, 'assign'));
   await announce(tx, actor.id, next, 'assigned', [candidate.id]);
