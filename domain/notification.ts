@@ -21,5 +21,8 @@ export type AppNotification = z.infer<typeof notificationRecord>;
 export const notificationQuery = pageQuery.extend({ unread: z.literal('true').optional() });
 export type NotificationQuery = z.output<typeof notificationQuery>;
 
-/** Without `ids`, all are marked read. */
-export const notificationsRead = z.object({ ids: z.array(uuid).min(1).max(LIMITS.maxPageSize).optional() });
+/** `jobId` leaves the job's messages unread. With neither field, all are marked read. */
+export const notificationsRead = z.object({
+  ids: z.array(uuid).min(1).max(LIMITS.maxPageSize).optional(),
+  jobId: uuid.optional(),
+});

@@ -131,16 +131,20 @@ test('notifications missed offline arrive on reconnecting, obey the toggles, and
   await expect(page.getByRole('button', { name: /^Outbox: offline/ })).toBeVisible();
   const job = await act(firm.dispatcher, await assignedJob(firm), 'cancel');
   await page.context().setOffline(false);
-  await expect.poll(() => page.evaluate('shown.map(({ title }) => title)')).toEqual(['New job assigned to you']);
+  await expect.poll(() => page.evaluate('shown.map(({ title }) => title)')).toEqual(['Job assigned to you']);
   await page.evaluate('shown[0].dispatchEvent(new Event("click"))');
   await expect(page).toHaveURL(new RegExp(`/jobs/${job.id}`));
-  await expect.poll(() => firm.server.get('/notifications/unread')).toEqual({ count: 1 });
+  await expect.poll(() => firm.server.get('/notifications/unread')).toEqual({ count: 0 });
+  await expect(page.getByRole('button', { name: 'Dismiss' })).toHaveCount(0, { timeout: 1000 });
 
+  await firm.server.patch('/me', { mutedNotifications: ['message'] });
+  await say(server, firm.dispatcher, job, 'The case has settled');
   await page.goto('/app/');
   await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
   await expect(page.getByTestId('notification')).toHaveText([
+    /The case has settled/,
     /Job cancelled by Dana Whitfield/,
-    /New job assigned to you/,
+    /Job assigned to you/,
   ]);
   await page.getByRole('button', { name: 'Mark all as read' }).click();
   await expect(page.getByText('Nothing unread')).toBeVisible();

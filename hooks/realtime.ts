@@ -2,7 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { followServer } from '@/services/liveData';
-import { alertUser, push } from '@/services/push';
+import { alertUser, markPageSeen, push } from '@/services/push';
 import { sessionStore } from '@/services/session';
 import { stayConnected } from '@/services/socket';
 import { followUnsentMessages } from '@/services/unsentMessages';
@@ -24,4 +24,6 @@ export function useRealtime(): void {
   useEffect(() => {
     if (sessionId && wantsAlerts) void push.register();
   }, [sessionId, wantsAlerts]);
+
+  useEffect(() => markPageSeen(pathname), [pathname]);
 }

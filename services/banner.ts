@@ -8,6 +8,8 @@ export interface BannerContent {
   tone: Tone;
   icon?: IconName;
   onPress?: () => void;
+  /** The page that it tells of. */
+  path?: string;
 }
 
 export interface Banner extends BannerContent {

@@ -5,7 +5,7 @@ import { wantsAlert } from '@/domain/notificationRules';
 import { notices } from '@/services/push/notices';
 import { pathOf } from '@/utils/chat';
 import { api } from './api';
-import { clearBanners, MOST_BANNERS, showBanner, type BannerContent } from './banner';
+import { bannerStore, clearBanners, dismissBanner, MOST_BANNERS, showBanner, type BannerContent } from './banner';
 import type { PushChannel } from './push/channel';
 import { localPush } from './push/local';
 import type { SystemNotice, Target } from './push/notices.types';
@@ -47,6 +47,13 @@ export function markOpened(notificationId: string): void {
   api.post('/notifications/read', { ids: [notificationId] }).catch(() => {});
 }
 
+/** What was waiting to be said about a page is said once the user opens it. */
+export function markPageSeen(path: string): void {
+  for (const banner of bannerStore.getState().banners) if (banner.path === path) dismissBanner(banner.id);
+  const jobId = /^\/jobs\/([\da-f-]{36})$/.exec(path)?.[1];
+  if (jobId) api.post('/notifications/read', { jobId }).catch(() => {});
+}
+
 /** Until the returned function is called, which also takes away what is showing: it is not for the next user's eyes. */
 export function alertUser(pages: Pages): () => void {
   function open({ path, notificationId }: Target): void {
@@ -63,7 +70,7 @@ export function alertUser(pages: Pages): () => void {
       (one) => one.userId === user?.id && wantsAlert(user, one.type) && !isBeingRead(one),
     );
     for (const alert of alertsFor(wanted)) {
-      showBanner({ ...alert, onPress: () => open(alert.target) });
+      showBanner({ ...alert, path: alert.target.path, onPress: () => open(alert.target) });
       if (!inFront) void notices.show(alert);
     }
   });

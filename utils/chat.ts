@@ -9,10 +9,10 @@ export function dayLabel(day: string, today: string): string {
   return { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' }[day] ?? formatDay(day);
 }
 
-/** The time of something that happened today, else its day. */
+/** The time of something that happened today, without its zone, else its day. */
 export function whenLabel(moment: string, zone: string, today: string): string {
   const day = dayIn(zone, moment);
-  return day === today ? formatTime(moment, zone) : dayLabel(day, today);
+  return day === today ? formatTime(moment, zone).replace(/ \S+$/, '') : dayLabel(day, today);
 }
 
 /** The page that a notification opens. */

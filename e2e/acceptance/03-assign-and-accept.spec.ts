@@ -11,7 +11,7 @@ test('3. Assign and accept', async ({ firm, open }) => {
   await office.getByRole('button', { name: 'Assign', exact: true }).click();
   await office.getByRole('button', { name: /Sam Okafor/ }).click();
 
-  const banner = field.getByRole('alert').getByRole('button', { name: /New job assigned to you/ });
+  const banner = field.getByRole('alert').getByRole('button', { name: /Job assigned to you/ });
   await expect(banner).toContainText('Jordan Marlow', { timeout: 10_000 });
   await banner.click();
   await field.getByRole('button', { name: 'Accept', exact: true }).click();

@@ -56,6 +56,27 @@ test('each turn of a job tells the people it concerns, and never its cause', asy
   expect(await typesFor(firm.otherSubServer, job)).toEqual([]);
 });
 
+test('a queue that arrives late is told once, until that has been read', async () => {
+  const job = await act(firm.dispatcher, await assignedJob(firm), 'cancel');
+  await Promise.all([1, 2, 3].map(() => logAttempt(firm.server, job)));
+  expect(await typesFor(firm.dispatcher, job)).toEqual(['lateArrival']);
+
+  await firm.dispatcher.post('/notifications/read', { jobId: job.id });
+  await logAttempt(firm.server, job);
+  expect(await typesFor(firm.dispatcher, job)).toEqual(['lateArrival', 'lateArrival']);
+});
+
+test('reading a job’s notifications leaves those of its chat and of other jobs', async () => {
+  const person = await newServer();
+  const [opened, other] = [await jobFor(person), await jobFor(person)];
+  await say(server, firm.dispatcher, opened, 'Call first');
+  await person.post('/notifications/read', { jobId: opened.id });
+  expect((await person.get('/notifications?unread=true')).items).toMatchObject([
+    { type: 'message', jobId: opened.id },
+    { type: 'assigned', jobId: other.id },
+  ]);
+});
+
 test('signing the affidavit tells the dispatcher', async () => {
   const job = await assignedJob(firm);
   await logAttempt(firm.server, job, { outcome: 'servedPersonally' });
@@ -160,7 +181,7 @@ describe('due soon', () => {
     expect((await about(firm.server, job)).map(({ title }) => title)).toEqual([
       'Job due soon: May 20, 2093',
       'Job due soon: May 10, 2093',
-      'New job assigned to you',
+      'Job assigned to you',
     ]);
     expect(await reminded(cancelled)).toEqual([]);
   });

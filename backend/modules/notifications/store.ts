@@ -1,8 +1,9 @@
+import type { SelectQueryBuilder } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { readNotifications, sortKeyOf } from './queries';
 import type { NotificationRow } from './tables';
 import type { Tx } from '@/backend/core/context';
-import type { JobRow } from '@/backend/core/schema';
+import type { Database, JobRow } from '@/backend/core/schema';
 import { wantsAlert } from '@/domain/notificationRules';
 import type { NotificationType } from '@/domain/vocabulary';
 
@@ -31,6 +32,19 @@ function rowFor(userId: string, { type, byUserId, job, message }: News, createdA
   };
 }
 
+/** Those who have this very news unread. A phone's whole queue can arrive late, and that is one piece of news. */
+function yetToRead(
+  tx: Tx,
+  userIds: string[],
+  { type, byUserId, job }: News,
+): SelectQueryBuilder<Database, 'notifications', { userId: string }> {
+  return tx.db
+    .selectFrom('notifications')
+    .select('userId')
+    .where('userId', 'in', userIds)
+    .where((eb) => eb.and({ readAt: null, type, byUserId, jobId: job?.id }));
+}
+
 /** Stores a notification for each of these people but its cause, and alerts those whose toggles allow it. */
 export async function notify(tx: Tx, userIds: string[], news: News): Promise<void> {
   const others = userIds.filter((id) => id !== news.byUserId);
@@ -40,6 +54,7 @@ export async function notify(tx: Tx, userIds: string[], news: News): Promise<voi
     .select(['id', 'pushEnabled', 'mutedNotifications'])
     .where('id', 'in', others)
     .where('active', '=', 1)
+    .$if(news.type === 'lateArrival', (all) => all.where('id', 'not in', yetToRead(tx, others, news)))
     .execute();
   if (readers.length === 0) return;
 
@@ -68,15 +83,16 @@ export async function notify(tx: Tx, userIds: string[], news: News): Promise<voi
   }
 }
 
-/** Marks those named, or those of one conversation, or all. */
+/** Marks those named, or those of one conversation, or those of one job but for its chat's, or all. */
 export async function markRead(
   tx: Tx,
   userId: string,
-  which: { ids?: string[]; conversationId?: string },
+  which: { ids?: string[]; conversationId?: string; jobId?: string },
 ): Promise<void> {
   let unread = tx.db.updateTable('notifications').where('userId', '=', userId).where('readAt', 'is', null);
   if (which.ids) unread = unread.where('id', 'in', which.ids);
   if (which.conversationId) unread = unread.where('conversationId', '=', which.conversationId);
+  if (which.jobId) unread = unread.where('jobId', '=', which.jobId).where('type', '!=', 'message');
   const { numUpdatedRows } = await unread.set({ readAt: tx.now }).executeTakeFirst();
   if (numUpdatedRows) tx.send([userId], 'notification.updated', {});
 }

@@ -14,7 +14,7 @@ export function wordsFor(facts: Facts): { title: string; detail: string } {
   const job = canOpen ? `${recipientName} · ${caseNumber}` : `Case ${caseNumber}`;
   switch (type) {
     case 'assigned':
-      return { title: 'New job assigned to you', detail: job };
+      return { title: 'Job assigned to you', detail: job };
     case 'dueSoon':
       return { title: `Job due soon: ${formatDay(dueDate!)}`, detail: job };
     case 'reassigned':
