@@ -13,6 +13,7 @@ export const TOUCH = 44;
 
 export const layout = {
   officeFrom: 900,
+  crampedBelow: 440,
   column: 760,
   rail: 92,
   listPane: 400,

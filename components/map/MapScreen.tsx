@@ -40,7 +40,13 @@ export function MapScreen(): ReactElement {
   return (
     <Screen
       scroll={false}
-      header={<Header title="Map" tone="map" subtitle={loading && isEmpty ? 'Loading…' : count} />}
+      header={
+        <Header
+          title="Map"
+          tone="map"
+          subtitle={isEmpty && error ? undefined : isEmpty && loading ? 'Loading…' : count}
+        />
+      }
     >
       <JobMap jobs={pins} notice={notice()} />
     </Screen>

@@ -22,7 +22,7 @@ export function Bubble({ own, sender, photo, text, note, icon }: Props): ReactEl
   const content = (
     <>
       {sender && (
-        <Text variant="meta" weight="semiBold" color="messaging">
+        <Text variant="meta" weight="semiBold" color="messaging" numberOfLines={1}>
           {sender}
         </Text>
       )}

@@ -1,20 +1,21 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AuthorizedImage } from '@/components/evidence/AuthorizedImage';
+import { FullScreen } from '@/components/evidence/FullScreen';
 import { Picture } from '@/components/evidence/Picture';
 import { Zoomable } from '@/components/evidence/Zoomable';
-import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
 import type { ChatImage, Message } from '@/domain/message';
 import { useKeptFileUri } from '@/hooks/queue';
+import { useTheme } from '@/hooks/theme';
 
 /** A very tall or wide photo is cropped in its bubble. */
 const shapeOf = ({ width, height }: ChatImage): number => Math.min(Math.max(width / height, 3 / 4), 2);
 
 export function ChatPhoto({ message, image }: { message: Message; image: ChatImage }): ReactElement {
   const [open, setOpen] = useState(false);
-  const { height } = useWindowDimensions();
+  const { colors } = useTheme();
   const path = `/conversations/${message.conversationId}/images/${image.id}`;
   const label = `Photo from ${message.senderName}`;
   return (
@@ -23,13 +24,16 @@ export function ChatPhoto({ message, image }: { message: Message; image: ChatIma
         <AuthorizedImage path={`${path}/thumbnail`} style={StyleSheet.absoluteFill} />
       </Touchable>
       {open && (
-        <Sheet visible title={label} tone="messages" onClose={() => setOpen(false)}>
-          <View style={[styles.stage, { height: height * 0.6 }]}>
-            <Zoomable>
-              <AuthorizedImage path={path} label={label} fit="contain" style={StyleSheet.absoluteFill} />
-            </Zoomable>
-          </View>
-        </Sheet>
+        <FullScreen label="Photo" title={label} onClose={() => setOpen(false)}>
+          <Zoomable>
+            <AuthorizedImage
+              path={path}
+              label={label}
+              fit="contain"
+              style={[StyleSheet.absoluteFill, { backgroundColor: colors.black }]}
+            />
+          </Zoomable>
+        </FullScreen>
       )}
     </>
   );
@@ -49,5 +53,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     overflow: 'hidden',
   },
-  stage: { borderRadius: radius.input, overflow: 'hidden' },
 });

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,8 +22,16 @@ export function ChatScreen(): ReactElement {
     const retry = (): void => void Promise.all([refetch(), history.refetch()]);
     return (
       <Screen header={<Header tone="messages" title="Chat" back="/messages" />}>
-        {error ? (
-          <ErrorState error={error} title="Chat not available" onRetry={gone ? undefined : retry} />
+        {gone ? (
+          <EmptyState
+            tone="messages"
+            icon="chatbubbles"
+            title="Chat not available"
+            message={error!.message}
+            action={{ label: 'See your messages', onPress: () => router.dismissTo('/messages') }}
+          />
+        ) : error ? (
+          <ErrorState error={error} onRetry={retry} />
         ) : (
           <Skeleton />
         )}

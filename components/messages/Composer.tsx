@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, View, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
+import { TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { Picture } from '@/components/evidence/Picture';
 import { IconButton } from '@/components/ui/IconButton';
+import { GROWING } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { radius, space, TOUCH } from '@/constants/theme';
 import type { Conversation } from '@/domain/message';
 import { useComposer } from '@/hooks/composer';
 import { makeStyles, useTheme } from '@/hooks/theme';
-
-/** Makes a browser's field grow with its text, as a phone's does by itself. */
-const GROWING = { fieldSizing: 'content' } as TextStyle;
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactElement {
   const styles = useStyles();

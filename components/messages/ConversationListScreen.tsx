@@ -14,7 +14,7 @@ import { PagedList } from './PagedList';
 
 export function ConversationListScreen(): ReactElement {
   const conversations = useConversations();
-  const subtitle = unreadLabel(useUnreadCount());
+  const unread = useUnreadCount();
   const pathname = usePathname();
   const today = useToday();
   const [choosing, setChoosing] = useState(false);
@@ -26,7 +26,7 @@ export function ConversationListScreen(): ReactElement {
         <Header
           tone="messages"
           title="Messages"
-          subtitle={subtitle}
+          subtitle={conversations.data && unreadLabel(unread)}
           actions={<IconButton {...write} variant="glass" />}
         />
       }

@@ -7,6 +7,9 @@ import { space } from '@/constants/theme';
 import { useColumnStyle } from '@/hooks/layout';
 import type { Paged } from '@/hooks/paged';
 
+/** A new item does not move what is being read, unless the reader is at the start. */
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
 interface Props<Item> {
   list: Paged<unknown>;
   items: Item[] | undefined;
@@ -33,6 +36,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
     <FlatList
       ref={scroller}
       inverted={inverted}
+      maintainVisibleContentPosition={inverted ? KEEP_PLACE : undefined}
       tabIndex={0}
       data={items}
       renderItem={renderItem}
@@ -45,6 +49,8 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
       ListFooterComponent={
         list.hasNextPage ? (
           <Button label="Show more" variant="text" loading={list.isFetchingNextPage} onPress={more} />
+        ) : !list.data && items?.length ? (
+          unloaded
         ) : null
       }
     />

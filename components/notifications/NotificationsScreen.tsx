@@ -17,8 +17,9 @@ export function NotificationsScreen(): ReactElement {
   return (
     <Screen
       scroll={false}
-      header={<Header title="Notifications" subtitle={unreadLabel(unread)} back />}
+      header={<Header title="Notifications" subtitle={notifications.data && unreadLabel(unread)} back />}
       footer={
+        notifications.data &&
         unread > 0 && <Button label="Mark all as read" icon="checkmark-done" variant="outline" onPress={markAllRead} />
       }
     >

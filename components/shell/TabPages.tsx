@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useIsKeyboardUp } from '@/hooks/cramped';
 import { UnderDockContext, useIsWide } from '@/hooks/layout';
 import { useTheme } from '@/hooks/theme';
 import { signedIn } from './signedIn';
@@ -8,12 +9,13 @@ const Dock = signedIn('Dock');
 
 export function TabPages(): ReactElement {
   const wide = useIsWide();
+  const typing = useIsKeyboardUp();
   const { colors } = useTheme();
   return (
     <UnderDockContext value>
       <Tabs
         backBehavior="history"
-        tabBar={() => (wide ? null : <Dock />)}
+        tabBar={() => (wide || typing ? null : <Dock />)}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
       />
     </UnderDockContext>

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/theme';
 import { nameOf } from '@/domain/vocabulary';
+import { useIsCramped } from '@/hooks/cramped';
 import { useGoBack } from '@/hooks/layout';
 import { useSession } from '@/hooks/session';
 import { makeStyles } from '@/hooks/theme';
@@ -13,8 +14,8 @@ import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-/** On a narrower phone the title needs the avatar's room. */
-const AVATAR_FROM = 375;
+/** On a narrower phone the title is smaller, and has the avatar's room. */
+const ROOMY_FROM = 375;
 
 interface Props {
   title: string;
@@ -43,11 +44,15 @@ export function Header({
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack(back === true || !back ? '/' : back);
   const { user } = useSession();
-  const roomy = useWindowDimensions().width >= AVATAR_FROM;
+  const roomy = useWindowDimensions().width >= ROOMY_FROM;
+  const cramped = useIsCramped();
   const above = eyebrow ?? user?.organization?.name;
   return (
     <View style={styles.glow}>
-      <Gradient name={tone} style={[styles.header, { paddingTop: top + space.lg }]}>
+      <Gradient
+        name={tone}
+        style={[styles.header, cramped && styles.slim, { paddingTop: cramped ? top : top + space.lg }]}
+      >
         <View style={[styles.disc, styles.upperDisc]} />
         <View style={[styles.disc, styles.lowerDisc]} />
         <View style={styles.line}>
@@ -62,7 +67,7 @@ export function Header({
             )
           )}
           <View style={styles.words}>
-            {Boolean(above) && (
+            {Boolean(above) && !cramped && (
               <Text variant="eyebrow" color="onColorMuted" numberOfLines={1}>
                 {above}
               </Text>
@@ -70,9 +75,9 @@ export function Header({
             <Text
               role="heading"
               aria-level={1}
-              variant="headerTitle"
+              variant={roomy && !cramped ? 'headerTitle' : 'dialogTitle'}
               color="onColor"
-              numberOfLines={2}
+              numberOfLines={cramped ? 1 : 2}
               maxFontSizeMultiplier={1.4}
             >
               {title}
@@ -105,6 +110,7 @@ const useStyles = makeStyles((t) => ({
     paddingBottom: space.gutter,
     gap: space.md,
   },
+  slim: { paddingBottom: 0 },
   disc: { position: 'absolute', borderRadius: radius.round, backgroundColor: t.colors.disc },
   upperDisc: { width: 150, height: 150, top: -60, right: -40 },
   lowerDisc: { width: 100, height: 100, bottom: -45, left: -35 },

@@ -1,9 +1,12 @@
 import { useId, useState, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { space } from '@/constants/theme';
 import { makeStyles, useTheme } from '@/hooks/theme';
 import { Field, FieldBox, type FieldProps } from './Field';
 import type { IconName } from './Icon';
+
+/** Makes a browser's field grow with its text, as a phone's does by itself. */
+export const GROWING = { fieldSizing: 'content' } as TextStyle;
 
 export interface InputProps extends FieldProps, TextInputProps {
   icon?: IconName;
@@ -53,5 +56,5 @@ const useStyles = makeStyles((t) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { ...GROWING, minHeight: 96, maxHeight: 240, textAlignVertical: 'top' },
 }));

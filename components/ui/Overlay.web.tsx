@@ -1,8 +1,11 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/theme';
 import type { OverlayProps } from './Overlay.types';
+
+/** Tells the overlay beneath that another lies over it. A screen reader is shown only the top one. */
+const CoverContext = createContext<((covered: boolean) => void) | null>(null);
 
 /** The web's own modal traps focus and closes on Escape; react-native-modal logs an error in browsers. */
 export function Overlay({ visible, label, placement, onClose, onClosed, children }: OverlayProps): ReactElement | null {
@@ -13,12 +16,21 @@ export function Overlay({ visible, label, placement, onClose, onClosed, children
     if (wasVisible.current && !visible) closed();
     wasVisible.current = visible;
   }, [visible]);
+
+  const [covered, setCovered] = useState(false);
+  const cover = use(CoverContext);
+  useEffect(() => {
+    if (!visible || !cover) return;
+    cover(true);
+    return () => cover(false);
+  }, [visible, cover]);
+
   if (!visible) return null;
   return (
-    <Modal transparent aria-label={label} onRequestClose={onClose}>
+    <Modal transparent aria-label={label} aria-hidden={covered} onRequestClose={onClose}>
       <View style={[styles.frame, styles[placement]]}>
         <div aria-hidden onClick={onClose} style={StyleSheet.absoluteFillObject} />
-        {children}
+        <CoverContext value={setCovered}>{children}</CoverContext>
       </View>
     </Modal>
   );

@@ -30,17 +30,15 @@ export function Row(props: Props): ReactElement {
   const content = (
     <>
       {left ?? (icon && <IconTile icon={icon} tone={disabled ? 'neutral' : danger ? 'danger' : tone} />)}
-      <View style={styles.words}>
-        <Text variant="label" color={disabled ? 'muted' : danger ? 'danger' : 'title'}>
-          {label}
-        </Text>
-        {Boolean(hint) && <Text variant="meta">{hint}</Text>}
+      <View style={styles.texts}>
+        <View style={styles.words}>
+          <Text variant="label" color={disabled ? 'muted' : danger ? 'danger' : 'title'}>
+            {label}
+          </Text>
+          {Boolean(hint) && <Text variant="meta">{hint}</Text>}
+        </View>
+        {Boolean(value) && <Text variant="meta">{value}</Text>}
       </View>
-      {Boolean(value) && (
-        <Text variant="meta" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {right}
       {toggle && (
         <Switch
@@ -50,6 +48,7 @@ export function Row(props: Props): ReactElement {
           disabled={disabled}
           trackColor={{ false: colors.fieldEdge, true: colors.accent }}
           hitSlop={space.md}
+          style={process.env.EXPO_OS === 'web' && styles.webSwitch}
           {...thumb}
         />
       )}
@@ -78,6 +77,8 @@ const useStyles = makeStyles((t) => ({
     borderTopColor: t.colors.edge,
     outlineOffset: -3,
   },
-  words: { flex: 1 },
-  value: { flexShrink: 1, maxWidth: '45%', textAlign: 'right' },
+  webSwitch: { width: 48, height: 24 },
+  // Where the two do not fit side by side, the value goes beneath.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 132 },
 }));

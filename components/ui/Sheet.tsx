@@ -2,11 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, type GradientName } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/cramped';
 import { useIsWide } from '@/hooks/layout';
 import { makeStyles } from '@/hooks/theme';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { PullDown } from './PullDown';
 import { Text } from './Text';
 
 interface Props {
@@ -25,27 +27,39 @@ export function Sheet({ title, subtitle, tone = 'jobs', footer, children, ...ove
   const styles = useStyles();
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
+  const cramped = useIsCramped();
+  const band = (
+    <Gradient name={tone} style={[styles.band, cramped && styles.tight]}>
+      <View style={styles.words}>
+        <Text role="heading" aria-level={2} variant="dialogTitle" color="onColor" numberOfLines={cramped ? 1 : 2}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && !cramped && (
+          <Text variant="meta" color="onColorMuted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <IconButton icon="close" label="Close" variant="glass" round onPress={overlay.onClose} />
+    </Gradient>
+  );
   return (
     <Overlay {...overlay} label={title} placement={wide ? 'center' : 'bottom'}>
-      <View style={[styles.sheet, wide ? styles.floating : { paddingBottom: bottom }]}>
-        <Gradient name={tone} style={styles.band}>
-          <View style={styles.words}>
-            <Text role="heading" aria-level={2} variant="dialogTitle" color="onColor" numberOfLines={2}>
-              {title}
-            </Text>
-            {Boolean(subtitle) && (
-              <Text variant="meta" color="onColorMuted" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          <IconButton icon="close" label="Close" variant="glass" round onPress={overlay.onClose} />
-        </Gradient>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <PullDown
+        handle={band}
+        onPulled={overlay.onClose}
+        style={[styles.sheet, wide ? styles.floating : { paddingBottom: bottom }]}
+      >
+        <ScrollView
+          tabIndex={0}
+          style={styles.scroller}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
+        {footer && <View style={[styles.footer, cramped && styles.tight]}>{footer}</View>}
+      </PullDown>
     </Overlay>
   );
 }
@@ -68,7 +82,15 @@ const useStyles = makeStyles((t) => ({
     paddingHorizontal: space.gutter,
     paddingVertical: space.lg,
   },
+  tight: { paddingVertical: space.sm },
   words: { flex: 1 },
+  scroller: { outlineOffset: -2 },
   content: { padding: space.gutter, gap: space.lg },
-  footer: { padding: space.gutter, paddingTop: space.sm, gap: space.sm },
+  footer: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: t.colors.edge,
+  },
 }));

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { AWKWARD_TEXT, say } from '../support/chat';
 import { assignedJob } from '../support/firm';
 import { notificationsPackage as mockNotifications, tray } from './support/notifications';
@@ -38,7 +40,7 @@ test('an alert is a banner in front and a notice behind, opens its page even fro
   const { server, firm } = world;
   await openApp('/messages');
   const job = await assignedJob(firm);
-  await screen.findByText('New job assigned to you');
+  await screen.findByText('Job assigned to you');
   expect([tray.answer, tray.shown.size]).toEqual(['granted', 0]);
 
   phone.toBackground();
@@ -105,4 +107,31 @@ test('nothing is shown, and nothing fails, when the user refuses or Expo Go lack
   expect(await phone.load('@/services/push').push.register()).toBeNull();
   await notices.show({ title: 'New job', detail: '', target: { path: '/' } });
   expect([await notices.permission(), tray.shown.size]).toEqual([mockOnAndroid ? 'unavailable' : 'denied', 0]);
+});
+
+test('a sheet makes room for the keyboard, and closes on a long pull or a flick but not on a nudge', async () => {
+  await openApp('/messages');
+  const subtitle = () => screen.queryByText('To someone on your team');
+  const dock = () => screen.queryByLabelText('Map', { includeHiddenElements: true });
+  const pull = (end) => act(() => fireGestureHandler(getByGestureTestId('pull-down'), [{ state: State.END, ...end }]));
+  const keyboard = (event, height) => act(() => DeviceEventEmitter.emit(event, { endCoordinates: { height } }));
+
+  fireEvent.press(screen.getByLabelText('New message'));
+  await screen.findByText('Dana Whitfield');
+  keyboard('keyboardDidShow', Dimensions.get('window').height - 300);
+  expect([subtitle(), dock()]).toEqual([null, null]);
+  keyboard('keyboardDidHide', 0);
+  expect(dock()).not.toBeNull();
+
+  for (const closing of [
+    { translationY: 200, velocityY: 0 },
+    { translationY: 30, velocityY: 1500 },
+  ]) {
+    fireEvent.press(screen.getAllByLabelText('New message', { includeHiddenElements: true })[0]);
+    await screen.findByText('Dana Whitfield');
+    pull({ translationY: 40, velocityY: 0 });
+    expect(subtitle()).not.toBeNull();
+    pull(closing);
+    expect(subtitle()).toBeNull();
+  }
 });
