@@ -57,7 +57,7 @@ const evidenceFact = captureFact.extend({
 export type EvidenceFact = z.infer<typeof evidenceFact>;
 
 /** Everything that is printed, apart from the signature. `factsDigest` is the SHA-256 of its canonical JSON. */
-export const affidavitFacts = z.object({
+const affidavitFacts = z.object({
   affidavitId: z.string(),
   jobId: z.string(),
   organization: z.string(),

@@ -1,7 +1,7 @@
 /** The affidavit's words, written once. The preview, the phone's HTML and the server's PDF only lay them out. */
 import { servingFact, type AffidavitFacts, type AttemptFact, type CaptureFact, type EvidenceFact } from './affidavit';
 import { formatPoint, pointOf } from './geo';
-import { countOf } from './text';
+import { countOf, onOneLine } from './text';
 import { dayIn, formatDay, formatMoment, formatTime } from './time';
 import { OUTCOME_LABELS } from './vocabulary';
 
@@ -35,7 +35,6 @@ export interface AffidavitDocument {
   footer: string;
 }
 
-const oneLine = (text: string): string => text.replace(/,?\s*\n\s*/g, ', ');
 const sentence = (text: string): string => (/[.!?]$/.test(text) ? text : `${text}.`);
 const heading = (text: string): Block => ({ kind: 'heading', text });
 const paragraph = (text: string): Block => ({ kind: 'paragraph', text });
@@ -63,7 +62,7 @@ function attemptLines(attempt: AttemptFact, name: string, facts: AffidavitFacts)
     [
       ['Outcome', OUTCOME_LABELS[attempt.outcome]],
       ['Made by', attempt.byName],
-      ['Address', oneLine(attempt.address)],
+      ['Address', onOneLine(attempt.address)],
       ['Coordinates', position(attempt)],
       [`Person${when}`, asLogged('personServed')],
       [`Capacity${when}`, asLogged('capacity')],
@@ -104,7 +103,7 @@ function result(facts: AffidavitFacts): Block[] {
         ? 'by substitute service, leaving them with the person described below,'
         : 'by personal delivery';
   return [
-    paragraph(`${when}, I served the documents on ${recipientName} ${manner} at ${sentence(oneLine(serve.address))}`),
+    paragraph(`${when}, I served the documents on ${recipientName} ${manner} at ${sentence(onOneLine(serve.address))}`),
     ...lines([
       ['Person served', service.personServed],
       ['Capacity', service.capacity],
@@ -119,7 +118,7 @@ function mailing({ mailing: mail }: AffidavitFacts): Block[] {
     mail.on && `On ${formatDay(mail.on)},`,
     'I mailed a copy of the documents',
     mail.by && `by ${mail.by}`,
-    mail.to && `to ${oneLine(mail.to)}`,
+    mail.to && `to ${onOneLine(mail.to)}`,
   ];
   return [paragraph(sentence(parts.filter(Boolean).join(' ')))];
 }
@@ -127,7 +126,7 @@ function mailing({ mailing: mail }: AffidavitFacts): Block[] {
 function statements(facts: AffidavitFacts): Block[] {
   const { documents, attempts, evidence } = facts;
   const received = `On ${formatDay(facts.receivedOn)}, ${facts.organization} received`;
-  const forService = `for service on ${facts.recipientName} at ${oneLine(facts.address)}`;
+  const forService = `for service on ${facts.recipientName} at ${onOneLine(facts.address)}`;
   const blocks = [
     paragraph('I am 18 years of age or over and not a party to this action.'),
     paragraph(
@@ -198,7 +197,7 @@ export function affidavitDocument(facts: AffidavitFacts): AffidavitDocument {
       executed: sentence(`Executed on ${formatDay(facts.signedOn)}${facts.signedIn ? `, in ${facts.signedIn}` : ''}`),
       signer: [
         signer.name,
-        signer.address && oneLine(signer.address),
+        signer.address && onOneLine(signer.address),
         signer.licence && `License: ${signer.licence}`,
       ].filter((line): line is string => Boolean(line)),
     },

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const SIGNATURE_LIMITS = { minStrokes: 2, maxStrokes: 200, maxPoints: 8000, maxCoordinate: 100_000 } as const;
+const SIGNATURE_LIMITS = { minStrokes: 2, maxStrokes: 200, maxPoints: 8000, maxCoordinate: 100_000 } as const;
 const TOO_FEW_STROKES = `A signature needs at least ${SIGNATURE_LIMITS.minStrokes} strokes.`;
 const TOO_INTRICATE = 'That signature is too intricate. Clear it and sign again.';
 

@@ -19,38 +19,11 @@ export const AUTH = {
 } as const;
 
 /** People paste "123 456" and "123-456", and some keyboards type full-width digits. */
-export const signInCode = z
+const signInCode = z
   .string('Enter the 6-digit code.')
   .max(40, 'The code has 6 digits.')
   .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'The code has 6 digits.');
-
-const NOT_AN_ADDRESS = 'Enter an address like jobs.yourfirm.com.';
-
-/** Takes a bare host, any page of the web app, or a whole invite link. */
-function originIn(typed: string): string | null {
-  try {
-    const invited = /^processserverjob[\w.]*:.*[?&]server=([^&]+)/i.exec(typed)?.[1];
-    const address = invited ? decodeURIComponent(invited) : typed;
-    const { protocol, host } = new URL(address.includes('://') ? address : `https://${address}`);
-    const origin = `${protocol}//${host}`.toLowerCase();
-    // The phones' URL parser leaves other scripts as they are, and those can pass for a familiar name.
-    return /^https?:\/\/[a-z0-9.:[\]-]+$/.test(origin) ? origin : null;
-  } catch {
-    return null;
-  }
-}
-
-export function serverForm(allowPlainHttp: boolean): z.ZodType<{ address: string }, { address: string }> {
-  const address = requiredLine('Server address', 2000)
-    .transform(originIn)
-    .pipe(z.string(NOT_AN_ADDRESS))
-    .refine(
-      (origin) => allowPlainHttp || origin.startsWith('https:'),
-      'Plain HTTP is not safe. Use the https:// address.',
-    );
-  return z.object({ address });
-}
 
 const base64url = z
   .string()
@@ -58,7 +31,7 @@ const base64url = z
   .regex(/^[\w-]*={0,2}$/, 'That is not base64url.');
 const credential = { id: base64url, rawId: base64url, type: z.literal('public-key') };
 
-export const passkeyAssertion = z.object({
+const passkeyAssertion = z.object({
   ...credential,
   response: z.object({
     clientDataJSON: base64url,
@@ -69,7 +42,7 @@ export const passkeyAssertion = z.object({
 });
 export type PasskeyAssertion = z.infer<typeof passkeyAssertion>;
 
-export const passkeyAttestation = z.object({
+const passkeyAttestation = z.object({
   ...credential,
   response: z.object({ clientDataJSON: base64url, attestationObject: base64url }),
 });
@@ -136,7 +109,7 @@ export const signInOptionsRecord = z.object({
 });
 export type SignInOptions = z.infer<typeof signInOptionsRecord>;
 
-export const SIGN_IN_METHODS = ['code', 'passkey'] as const;
+const SIGN_IN_METHODS = ['code', 'passkey'] as const;
 export type SignInMethod = (typeof SIGN_IN_METHODS)[number];
 
 export const sessionRecord = z.object({
@@ -161,7 +134,7 @@ export const passkeyRecord = z.object({
 });
 export type Passkey = z.infer<typeof passkeyRecord>;
 
-export const SECURITY_EVENTS = [
+const SECURITY_EVENTS = [
   'signedIn',
   'signInFailed',
   'signedOut',

@@ -71,7 +71,7 @@ export const barcode = z
   .trim()
   .max(LIMITS.barcodeChars, `A barcode can have at most ${LIMITS.barcodeChars} characters.`);
 
-export const scanContent = z.object({
+const scanContent = z.object({
   code: barcode.min(1, 'The code is empty.'),
   format: requiredLine('Format', 40),
   /** What the device expected: null or empty for no code. Left out, the job's present code applies. */
@@ -82,7 +82,7 @@ export const scanContent = z.object({
   confirmedMismatch: z.boolean().nullish(),
 });
 
-export const evidenceContent = z.object({
+const evidenceContent = z.object({
   caption: orNull(paragraph('Caption', 2000)),
   source: z.enum(EVIDENCE_SOURCES).optional(),
   fileName: requiredLine('File name', 255),

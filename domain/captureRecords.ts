@@ -7,7 +7,7 @@ const text = z.string().nullable();
 const number = z.number().nullable();
 
 /** Who stood where and when, on which device. */
-export const locationRecord = z.object({
+const locationRecord = z.object({
   id: z.string(),
   jobId: z.string(),
   byUserId: z.string(),

@@ -7,7 +7,7 @@ const value = z.union([z.string(), z.number(), z.null()]);
 const status = z.enum(STATUSES);
 const id = z.string();
 
-export const historyEvent = z.discriminatedUnion('type', [
+const historyEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('created'), orgId: id, fields: z.record(z.string(), value) }),
   /** Also holds a moved pin, as `lat`, `lng` and `pinPrecision`. */
   z.object({ type: z.literal('edited'), changes: z.record(z.string(), z.object({ from: value, to: value })) }),

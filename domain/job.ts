@@ -132,7 +132,7 @@ export const jobPin = jobRecord
   .extend({ lat: z.number(), lng: z.number(), pinPrecision: z.enum(PIN_PRECISIONS) });
 export type JobPin = z.infer<typeof jobPin>;
 
-export const statusEventRecord = z.object({
+const statusEventRecord = z.object({
   id: z.string(),
   jobId: z.string(),
   fromStatus: z.enum(STATUSES).nullable(),

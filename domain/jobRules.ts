@@ -61,7 +61,7 @@ export function servingAttempt<A extends AttemptFacts>(attempts: A[]): A | undef
   return attempts.find(isServe);
 }
 
-export function hasAttempted(job: Pick<JobFacts, 'attempts'>, userId: string | null): boolean {
+function hasAttempted(job: Pick<JobFacts, 'attempts'>, userId: string | null): boolean {
   return counted(job.attempts).some((attempt) => attempt.byUserId === userId);
 }
 

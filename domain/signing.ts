@@ -6,7 +6,7 @@ import { canonicalJson } from './canonical';
 import type { Envelope, ParsedCapture } from './capture';
 import type { CaptureKind, Flag } from './vocabulary';
 
-export const STATEMENT_FORMAT = 1;
+const STATEMENT_FORMAT = 1;
 
 export type Statement<Kind extends CaptureKind = CaptureKind> = Partial<Omit<ParsedCapture<Kind>, keyof Envelope>> & {
   statementFormat: number;

@@ -10,6 +10,8 @@ export function cleanLine(value: string): string {
   return cleanText(value.replace(/[\r\n\t]/g, ' ')).replace(/ {2,}/g, ' ');
 }
 
+export const onOneLine = (address: string): string => address.replace(/,?\s*\n\s*/g, ', ');
+
 const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe', ς: 'σ' };
 
 /** The words of a text as search compares them: no case, accents or punctuation. */

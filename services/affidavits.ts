@@ -1,10 +1,10 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
 import type { AffidavitDraft, SignedAffidavit } from '@/domain/affidavit';
 import type { Strokes } from '@/domain/affidavitSignature';
 import { files } from '@/services/files';
 import { printAffidavit } from '@/services/printer';
 import { unreachable } from './api';
 import { postForm } from './postForm';
+import { toHex } from '@/utils/hex';
 
 /** Signs exactly the facts of this draft. If the reply is lost, the same call again gives the same affidavit. */
 export async function signDraft(draft: AffidavitDraft, strokes: Strokes): Promise<SignedAffidavit> {
@@ -15,7 +15,7 @@ export async function signDraft(draft: AffidavitDraft, strokes: Strokes): Promis
   const fields = {
     factsDigest,
     signatureStrokes: JSON.stringify(strokes),
-    ...(pdf && { sha256: bytesToHex(new Uint8Array(await files.sha256(pdf))) }),
+    ...(pdf && { sha256: toHex(await files.sha256(pdf)) }),
   };
   const file = pdf && { mimeType: 'application/pdf', content: pdf };
   const signed = await postForm<SignedAffidavit>(`/affidavits/${id}/sign`, { fields, file }, signerId);

@@ -1,9 +1,7 @@
 import { api } from './api';
 import type { Download } from './download.types';
 import { cannotConnect, servedType } from './downloadReply';
-
-/** Time for the browser to take the bytes over. */
-const SAVE_GRACE_MS = 60_000;
+import { saveAs } from './saveAs.web';
 
 export const fetchFile: Download['fetchFile'] = async (path) => {
   const blob = await api.authorized(async (token) => {
@@ -16,11 +14,7 @@ export const fetchFile: Download['fetchFile'] = async (path) => {
 
 export const releaseFile: Download['releaseFile'] = (uri) => URL.revokeObjectURL(uri);
 
-export const saveFile: Download['saveFile'] = async (path, name) => {
-  const href = await fetchFile(path);
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  setTimeout(() => releaseFile(href), SAVE_GRACE_MS);
-};
+export const saveFile: Download['saveFile'] = async (path, name) => saveAs(await fetchFile(path), name);
 
 export const openFile: Download['openFile'] = async (path, name) => {
   // The tab opens first, because a browser allows that only straight after a tap. Phone browsers may show no PDF.

@@ -1,9 +1,9 @@
 import { del, get, set } from 'idb-keyval';
 import type { Files } from './files.types';
 import { durableStore, startingWith } from './indexedDb.web';
+import { saveAs } from './saveAs.web';
 
 const store = durableStore('files');
-const DOWNLOAD_GRACE_MS = 60_000;
 
 const stored = (path: string): Promise<Blob | undefined> => get<Blob>(path, store);
 
@@ -33,8 +33,6 @@ export const files: Files = {
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },
   async handOver(name, bytes, type) {
-    const href = URL.createObjectURL(new Blob([bytes], { type }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
-    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+    saveAs(URL.createObjectURL(new Blob([bytes], { type })), name);
   },
 };

@@ -1,6 +1,7 @@
 /** The queue of whoever is signed in, wired to this device. */
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
+import { clock } from './clock';
 import type { CaptureKind } from '@/domain/vocabulary';
 import { files } from '@/services/files';
 import { keyValue } from '@/services/keyValue';
@@ -14,7 +15,6 @@ import { changeSavedCache, evictSavedCache, queryClient } from './queryCache';
 import { showInJob } from './queue/delivered';
 import { OutboxError, type Amendment, type NewItem, type OutboxEntry, type StoredEntry } from './queue/entry';
 import { EMPTY_VIEW, Queue, type QueueView } from './queue/machine';
-import { systemClock as clock } from './queue/parts';
 import { saveDetailsOut, saveFileOut } from './queue/saveOut';
 import { sendingOver, UPLOAD_SIZES } from './queue/transport';
 import { session, sessionStore } from './session';

@@ -1,6 +1,6 @@
 import { pointOf } from '@/domain/geo';
 import type { Job } from '@/domain/job';
-import { onOneLine } from './jobs';
+import { onOneLine } from '@/domain/text';
 
 export type Destination = Pick<Job, 'address' | 'lat' | 'lng' | 'pinPrecision'>;
 

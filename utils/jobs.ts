@@ -8,5 +8,3 @@ export function dueText({ dueDate, status }: Pick<Job, 'dueDate' | 'status'>, to
   if (isOpen(status) && dueDate === addDays(today, 1)) return 'Due tomorrow';
   return `Due ${formatDay(dueDate).replace(`, ${today.slice(0, 4)}`, '')}`;
 }
-
-export const onOneLine = (address: string): string => address.replace(/,?\s*\n\s*/g, ', ');

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { JobDetail } from '@/domain/job';
 import { refusalOf } from '@/domain/jobRules';
+import { onOneLine } from '@/domain/text';
 import { formatMoment } from '@/domain/time';
 import { useAttemptForm } from '@/hooks/attemptForm';
 import { useJobFacts } from '@/hooks/attempts';
@@ -21,7 +22,6 @@ import { useGoBack } from '@/hooks/layout';
 import { useMe } from '@/hooks/session';
 import { useClock, useTimeZone } from '@/hooks/today';
 import type { AttemptDraft } from '@/utils/attemptDraft';
-import { onOneLine } from '@/utils/jobs';
 import { AttemptFields } from './AttemptFields';
 
 const TITLE = 'Log attempt';

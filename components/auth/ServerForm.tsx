@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
-import { serverForm } from '@/domain/auth';
+import { serverForm } from '@/domain/serverAddress';
 import { connectTo } from '@/hooks/signIn';
 import { AuthPage } from './AuthPage';
 

@@ -8,9 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { space, type ColorName } from '@/constants/theme';
 import type { Job } from '@/domain/job';
 import { isOpen } from '@/domain/jobRules';
+import { onOneLine } from '@/domain/text';
 import { useDistanceTo } from '@/hooks/location';
 import { makeStyles } from '@/hooks/theme';
-import { dueText, onOneLine } from '@/utils/jobs';
+import { dueText } from '@/utils/jobs';
 import { JobChips } from './JobChips';
 
 interface Props {

@@ -11,11 +11,12 @@ import { Text } from '@/components/ui/Text';
 import { STATUS_LOOK } from '@/constants/status';
 import { space } from '@/constants/theme';
 import type { JobPin } from '@/domain/job';
+import { onOneLine } from '@/domain/text';
 import { formatDay } from '@/domain/time';
 import { useDistanceTo } from '@/hooks/location';
 import { navigateTo } from '@/hooks/navigate';
 import { useToday } from '@/hooks/today';
-import { dueText, onOneLine } from '@/utils/jobs';
+import { dueText } from '@/utils/jobs';
 
 const ROWS_AT_ONCE = 25;
 const AREAS = { zip: 'ZIP area', city: 'town' };

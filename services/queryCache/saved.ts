@@ -8,8 +8,8 @@ export const CACHE_PREFIX = 'cache/';
 const CACHE_FORMAT = 1;
 
 /** Android's AsyncStorage holds 6 MB in all and cannot read back a row over 2 MB. The rest is the queue's. */
-export const CACHE_BUDGET_BYTES = 2_500_000;
-export const LARGEST_ROW_BYTES = 600_000;
+const CACHE_BUDGET_BYTES = 2_500_000;
+const LARGEST_ROW_BYTES = 600_000;
 
 type SavedQuery = DehydratedState['queries'][number];
 

@@ -1,10 +1,11 @@
 /** One request on an item's behalf: sent as its owner, given up only on a stall, and its failure put in the queue's terms. */
 import type { Api } from '../auth/client';
 import { ApiFailure, readReply, refused } from '../auth/transport';
+import type { Clock } from '../clock';
 import type { Bytes } from '../files.types';
 import { utf8 } from '../multipart';
 import type { Upload, WireReply, WireRequest } from '../upload.types';
-import { Setback, type Clock } from './parts';
+import { Setback } from './parts';
 
 /** Bytes count as sent once the system has buffered them, and a 2 MB buffer takes 42 s to empty at 50 kB/s. */
 export const STALL_MS = 60_000;

@@ -5,6 +5,7 @@ import { LIMITS, type FileType } from '@/domain/limits';
 import type { CaptureKind } from '@/domain/vocabulary';
 import type { Bytes, Files, LocalFile } from '../files.types';
 import { OutboxError, type Capture } from './entry';
+import { toHex } from '@/utils/hex';
 
 export interface CheckedFile {
   bytes: Bytes;
@@ -23,8 +24,7 @@ export async function checkFile(files: Files, source: LocalFile): Promise<Checke
   const refusal = fileRefusal(bytes, bytes.length);
   if (refusal) throw new OutboxError(refusal.message);
   const mimeType = sniffFile(bytes) as FileType;
-  const digest = new Uint8Array(await files.sha256(bytes));
-  return { bytes, mimeType, sha256: Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('') };
+  return { bytes, mimeType, sha256: toHex(await files.sha256(bytes)) };
 }
 
 /** Puts the input through the schema that the server will use, so that what is signed is what is stored. */

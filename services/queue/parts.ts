@@ -1,4 +1,5 @@
 /** Everything that the queue is given. It reaches no clock, storage or network by itself. */
+import type { Clock } from '../clock';
 import type { Envelope, ParsedCapture } from '@/domain/capture';
 import type { CaptureRecords } from '@/domain/captureRecords';
 import type { CaptureKind } from '@/domain/vocabulary';
@@ -8,22 +9,6 @@ import type { StoredEntry } from './entry';
 import type { LedgerParts } from './ledger';
 
 export type ServerRecord = CaptureRecords[CaptureKind];
-
-export interface Clock {
-  now(): number;
-  /** Returns a function that cancels the call. */
-  after(ms: number, call: () => void): () => void;
-  random(): number;
-}
-
-export const systemClock: Clock = {
-  now: () => Date.now(),
-  after(ms, call) {
-    const timer = setTimeout(call, ms);
-    return () => clearTimeout(timer);
-  },
-  random: () => Math.random(),
-};
 
 /**
  * Why a try did not end in a record.

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { serverForm } from '@/domain/auth';
+import { serverForm } from '@/domain/serverAddress';
 
 function read(address, allowPlainHttp = false) {
   const { data, error } = serverForm(allowPlainHttp).safeParse({ address });

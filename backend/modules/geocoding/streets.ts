@@ -16,7 +16,7 @@ const LONGEST_COUNTRY_WORDS = 4;
 
 const hasDigit = (word: Word | undefined): boolean => /\d/.test(word?.text ?? '');
 
-export const labelsANumber = (word: Word | undefined): boolean => NUMBERED.has(word?.text ?? '');
+const labelsANumber = (word: Word | undefined): boolean => NUMBERED.has(word?.text ?? '');
 
 /** "Ct" and "NE" are states too. */
 export const isStreetEnding = (word: Word | undefined): boolean => STREET_ENDINGS.has(word?.text ?? '');
