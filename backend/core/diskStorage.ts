@@ -11,24 +11,37 @@ export async function syncPath(target: string): Promise<void> {
   }
 }
 
+/** Callers who come while a sync is under way share the next one, which begins after all of their changes. */
+function sharedSync(folder: string): () => Promise<void> {
+  let last = Promise.resolve();
+  let next: Promise<void> | null = null;
+  function begin(): Promise<void> {
+    next = null;
+    return syncPath(folder);
+  }
+  return () => (next ??= last = last.then(begin, begin));
+}
+
 export function createDiskStorage(dataDir: string): Storage {
   const pathOf = (key: string): string => path.join(dataDir, 'files', key);
-  const durableFolders = new Set([dataDir]);
+  /** The folders that are known to be on disk, each with the function that syncs it. */
+  const folders = new Map([[dataDir, sharedSync(dataDir)]]);
 
-  async function ensureFolder(folder: string): Promise<void> {
-    if (durableFolders.has(folder)) return;
-    await ensureFolder(path.dirname(folder));
-    await mkdir(folder, { recursive: true, mode: 0o700 });
-    await syncPath(path.dirname(folder));
-    durableFolders.add(folder);
+  async function ensureFolder(folder: string): Promise<() => Promise<void>> {
+    if (!folders.has(folder)) {
+      const syncParent = await ensureFolder(path.dirname(folder));
+      await mkdir(folder, { recursive: true, mode: 0o700 });
+      await syncParent();
+      folders.set(folder, sharedSync(folder));
+    }
+    return folders.get(folder)!;
   }
 
   return {
     async keep({ key }, tempPath) {
-      const folder = path.dirname(pathOf(key));
-      await Promise.all([syncPath(tempPath), ensureFolder(folder)]);
+      const [syncFolder] = await Promise.all([ensureFolder(path.dirname(pathOf(key))), syncPath(tempPath)]);
       await rename(tempPath, pathOf(key));
-      await syncPath(folder);
+      await syncFolder();
     },
     async open(key) {
       try {

@@ -12,7 +12,7 @@ export async function openPostgresBus(options: pg.ClientConfig, log: Logger): Pr
   const local = createLocalBus();
   let client: pg.Client | null = null;
   let outgoing: BusEvent[] = [];
-  let sending = false;
+  let sending: Promise<void> | null = null;
   let closed = false;
   let retry: NodeJS.Timeout | undefined;
 
@@ -43,7 +43,6 @@ export async function openPostgresBus(options: pg.ClientConfig, log: Logger): Pr
   }
 
   async function flush(): Promise<void> {
-    sending = true;
     while (outgoing.length > 0) {
       const text = Buffer.from(JSON.stringify(outgoing)).toString('base64') + LAST_PART;
       outgoing = [];
@@ -53,13 +52,13 @@ export async function openPostgresBus(options: pg.ClientConfig, log: Logger): Pr
         ?.query('select pg_notify($1, part) from unnest($2::text[]) as part', [CHANNEL, parts])
         .catch((error: unknown) => log.warn('Events did not reach the other instances.', { error }));
     }
-    sending = false;
+    sending = null;
   }
 
   function publish(event: BusEvent): void {
     local.publish(event);
     outgoing.push(event);
-    if (!sending) void flush();
+    sending ??= flush();
   }
 
   await connect();
@@ -70,6 +69,7 @@ export async function openPostgresBus(options: pg.ClientConfig, log: Logger): Pr
       closed = true;
       clearTimeout(retry);
       await local.close();
+      await sending;
       await client?.end();
     },
   };

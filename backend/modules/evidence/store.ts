@@ -8,6 +8,7 @@ import { removeSpooled, type SpooledFile } from './spool';
 import './tables';
 import type { Context, Tx } from '@/backend/core/context';
 import { AppError } from '@/backend/core/errors';
+import { prepared } from '@/backend/core/prepared';
 import { discardFile, registerFile } from '@/backend/core/storage';
 
 /** A temporary or loose file that has lain this long belongs to no request. */
@@ -27,6 +28,10 @@ function sparesOf(ctx: Context, folder: string): Note[] {
 }
 
 const newNote = (tx: Tx, folder: string): Note => ({ key: `${folder}/${randomUUID()}`, since: tx.now });
+
+const replaceNote = prepared<Note & { used: string }>()((db, { used, ...next }) =>
+  db.updateTable('looseFiles').set(next).where('key', '=', used).where('condemned', '=', 0).returning('key'),
+);
 
 async function takeKey(ctx: Context, folder: string): Promise<string> {
   const spare = sparesOf(ctx, folder).pop();
@@ -74,13 +79,8 @@ export async function storeFile<Result>(
 
   async function claim(tx: Tx): Promise<void> {
     const next = newNote(tx, folder);
-    const { numUpdatedRows } = await tx.db
-      .updateTable('looseFiles')
-      .set(next)
-      .where('key', '=', key)
-      .where('condemned', '=', 0)
-      .executeTakeFirst();
-    if (!numUpdatedRows) {
+    const [replaced] = await replaceNote(tx.db, { ...next, used: key });
+    if (!replaced) {
       // Swept by an instance whose clock runs ahead, and so were the spare ones.
       spareNotes.delete(ctx);
       swept = true;
