@@ -202,8 +202,7 @@ test('the viewer shows the record, zooms, saves both copies, opens a PDF and del
   await page.getByRole('radio', { name: 'Stamped' }).click();
   await stampFetched;
   await button(page, 'View full screen').click();
-  const width = async () =>
-    (await page.getByRole('dialog').getByLabel('Front door, stamped').first().boundingBox()).width;
+  const width = async () => (await page.getByRole('dialog').getByAltText('Front door, stamped').boundingBox()).width;
   const fitted = await width();
   await button(page, 'Zoom in').click();
   await expect.poll(width).toBe(fitted * 2);

@@ -1,10 +1,15 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { safeFileName } from '@/domain/fileType';
 import type { Bytes, Files } from './files.types';
 
 /** Resolved at each use, because iOS moves the documents folder when the app is updated. */
 const stored = (path: string): File => new File(Paths.document, 'outbox', path);
+
+/** For a name that a person chose. The library leaves these three marks unescaped, and Android then refuses the URI. */
+export const fileNamed = (folder: Directory, name: string): File =>
+  new File(folder, safeFileName(name).replace(/[[\]^]/g, '_'));
 
 export function removeIfThere(target: File | Directory): void {
   if (target.exists) target.delete();
@@ -50,7 +55,7 @@ export const files: Files = {
     return file.exists ? { uri: file.uri, release() {} } : null;
   },
   async handOver(name, bytes, mimeType) {
-    const copy = new File(copies(), name);
+    const copy = fileNamed(copies(), name);
     writeFile(copy, bytes);
     await shareAsync(copy.uri, { mimeType });
   },

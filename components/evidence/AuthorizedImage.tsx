@@ -1,11 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Picture } from '@/components/evidence/Picture';
 import { Icon } from '@/components/ui/Icon';
 import { useFileUri } from '@/hooks/files';
 import { makeStyles, useTheme } from '@/hooks/theme';
-import { Picture, type PictureProps } from './Picture';
+import type { PictureLook } from './Picture.types';
 
-interface Props extends PictureProps {
+interface Props extends PictureLook {
   path: string;
   style?: StyleProp<ViewStyle>;
   /** What to show when the picture cannot be had. By default, an icon. */

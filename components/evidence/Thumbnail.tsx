@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Picture } from '@/components/evidence/Picture';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
@@ -7,9 +8,9 @@ import type { EvidenceItem, QueuedEvidence } from '@/hooks/evidence';
 import { useQueuedFileUri } from '@/hooks/queue';
 import { makeStyles } from '@/hooks/theme';
 import { AuthorizedImage } from './AuthorizedImage';
-import { Picture, type PictureProps } from './Picture';
+import type { PictureLook } from './Picture.types';
 
-export function QueuedPicture({ entry, ...picture }: PictureProps & { entry: QueuedEvidence }): ReactElement | null {
+export function QueuedPicture({ entry, ...picture }: PictureLook & { entry: QueuedEvidence }): ReactElement | null {
   const uri = useQueuedFileUri(entry);
   return uri ? <Picture {...picture} uri={uri} /> : null;
 }

@@ -25,8 +25,13 @@ beforeEach(async () => {
   media.scene = await cornersPicture({ width: 90, height: 60 });
 });
 
-const press = async (label) =>
-  fireEvent.press(await until(() => screen.getByRole('button', { name: label, disabled: false })));
+/** A button takes touches only an effect after it is drawn as enabled. */
+async function press(name) {
+  const button = () => screen.getByRole('button', { name });
+  await until(() => button().props.onStartShouldSetResponder());
+  fireEvent.press(button());
+}
+
 const isStored = (words) => until(() => [...phone.storage.values()].some((text) => text.includes(words)));
 const isLocated = () => until(() => outboxView().unsent[0].input.lat === COURTHOUSE.lat);
 
@@ -156,10 +161,10 @@ test('a PDF goes unchanged under its own name, and one over the limit is refused
   expect(await arrived()).toMatchObject([{ source: 'file', fileName: pdf.name, sha256: hashOf(pdf.bytes) }]);
 });
 
-test('the viewer hands the very file to the share sheet, and never a hotel’s login page', async () => {
+test('the viewer hands the very file to the share sheet, never a login page, and keeps none past the session', async () => {
   const pdf = await addEvidence(world.firm.server, job, pdfOfSize(5000), {
     source: 'file',
-    fileName: 'Summons 1/2.pdf',
+    fileName: 'Summons [1/2].pdf',
   });
   const { ViewerScreen } = phone.load('@/components/evidence/ViewerScreen');
   phone.render(<ViewerScreen />, { route: 'jobs/[id]/evidence/[itemId]', url: `/jobs/${job.id}/evidence/${pdf.id}` });
@@ -174,10 +179,17 @@ test('the viewer hands the very file to the share sheet, and never a hotel’s l
   await press('Open PDF');
   const { uri, bytes, mimeType } = await until(() => phone.shared[0] ?? false);
   expect([path.basename(decodeURI(uri)), hashOf(bytes), mimeType]).toEqual([
-    'Summons 1_2.pdf',
+    'Summons _1_2_.pdf',
     pdf.sha256,
     'application/pdf',
   ]);
+
+  screen.unmount();
+  await world.firm.server.delete(
+    `/auth/sessions/${phone.load('@/services/session').sessionStore.getState().sessionId}`,
+  );
+  await expect(phone.load('@/services/api').api.get('/me')).rejects.toThrow();
+  expect(() => phone.disk.read(uri)).toThrow('ENOENT');
 });
 
 testIf(Platform.OS === 'android')('Android kills the app while a picker is open: job and draft come back', async () => {

@@ -2,6 +2,7 @@
 import { DataStore, Server, Upload } from '@tus/server';
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
+import { ReadableStream } from 'node:stream/web';
 import { evidenceFields } from './fields';
 import { refusing } from './spool';
 import { addPiece, beginUpload, dropUpload, ownUpload, wrongOffset } from './uploads';
@@ -80,7 +81,8 @@ export async function serveTus({ ctx, actor, req, res }: Call<'member', unknown,
     string,
   ][];
   const bytes = whatArrives(req);
-  const body = req.method === 'HEAD' ? null : bytes;
+  // Given the iterator itself, Request would copy every chunk.
+  const body = req.method === 'HEAD' ? null : ReadableStream.from(bytes);
   try {
     const reply = await server.handleWeb(
       new Request(ctx.config.publicUrl + req.path, {

@@ -1,6 +1,7 @@
 /** The native halves of expo-file-system and its legacy API. The library's own JavaScript runs on top of them. */
 import fs from 'node:fs';
 import path from 'node:path';
+import { Platform } from 'react-native';
 import { multipart } from '../../support/client';
 import { disk, pathOf, uriOf } from './disk';
 import { carry } from './network';
@@ -20,6 +21,7 @@ export function fileSystemModule(run) {
     }
     validatePath() {
       if (!this.uri.startsWith('file://')) throw new Error(`URI is not absolute: ${this.uri}`);
+      if (Platform.OS === 'android' && /[[\]^]/.test(this.uri)) throw new Error(`Illegal character in ${this.uri}`);
     }
     delete() {
       run.sync('deleting a file', () => fs.rmSync(pathOf(this.uri), { recursive: true }));

@@ -1,19 +1,8 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
+import type { PictureProps } from './Picture.types';
 
-export interface PictureProps {
-  /** Left out for a picture inside a control that has a name of its own. */
-  label?: string;
-  fit?: 'cover' | 'contain';
-}
-
-/** A picture on this device, filling its parent. */
-export function Picture({
-  uri,
-  label,
-  fit = 'cover',
-  onError,
-}: PictureProps & { uri: string; onError?: () => void }): ReactElement {
+export function Picture({ uri, label, fit = 'cover', onError }: PictureProps): ReactElement {
   return (
     <Image
       source={{ uri }}
