@@ -11,7 +11,10 @@ export interface Context {
   config: Config;
   /** For reads. Inside `write`, use `tx.db`: on SQLite this handle waits for the transaction, for ever. */
   db: Db;
-  /** One transaction, durable when the promise resolves. Do no slow I/O inside: it holds up other writers. */
+  /**
+   * One transaction, durable when the promise resolves. Do no slow I/O inside: it holds up other writers.
+   * `work` runs again after a deadlock, so whatever it does outside the database belongs in `afterCommit`.
+   */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
   storage: Storage;
   mail: Mailer;

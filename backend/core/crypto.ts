@@ -1,4 +1,5 @@
-import { createPublicKey, hash, sign, verify, type KeyObject } from 'node:crypto';
+import { createPublicKey, hash, sign, verify, type KeyObject, type VerifyKeyObjectInput } from 'node:crypto';
+import { promisify } from 'node:util';
 
 export const sha256 = (data: string | Uint8Array): string => hash('sha256', data);
 
@@ -29,15 +30,29 @@ function publicKeyFrom(hex: string): KeyObject {
   return publicKeys.get(hex)!;
 }
 
-/** False too for a key that is not a point on the curve. */
-export function verifyText(publicKeyHex: string, text: string, signatureHex: string): boolean {
+type Check = [algorithm: string, data: Buffer, key: VerifyKeyObjectInput, signature: Buffer];
+
+/** Null for a signature of the wrong form, or a key that is not a point on the curve. */
+function checkOf(publicKeyHex: string, text: string, signatureHex: string): Check | null {
+  if (!/^[0-9a-f]{128}$/.test(signatureHex)) return null;
   try {
-    const key = publicKeyFrom(publicKeyHex);
-    return (
-      /^[0-9a-f]{128}$/.test(signatureHex) &&
-      verify('sha256', Buffer.from(text), { key, dsaEncoding }, Buffer.from(signatureHex, 'hex'))
-    );
+    return [
+      'sha256',
+      Buffer.from(text),
+      { key: publicKeyFrom(publicKeyHex), dsaEncoding },
+      Buffer.from(signatureHex, 'hex'),
+    ];
   } catch {
-    return false;
+    return null;
   }
+}
+
+export function verifyText(...signed: Parameters<typeof checkOf>): boolean {
+  const check = checkOf(...signed);
+  return check !== null && verify(...check);
+}
+
+export async function verifyTextOffThread(...signed: Parameters<typeof checkOf>): Promise<boolean> {
+  const check = checkOf(...signed);
+  return check !== null && promisify(verify)(...check);
 }

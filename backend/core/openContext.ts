@@ -2,7 +2,7 @@ import { chmod, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { createBucketStorage } from './bucketStorage';
 import type { Config } from './config';
-import type { Context } from './context';
+import type { Context, Tx } from './context';
 import { openDatabase, type DatabaseHandle } from './database';
 import { createDiskStorage } from './diskStorage';
 import { loadKeys } from './keys';
@@ -50,17 +50,17 @@ export async function openContext(
     mail: overrides.mail ?? (await createMailer(config)),
     now: overrides.now ?? (() => new Date()),
     async write(work) {
-      const effects: (() => unknown)[] = [];
-      const result = await database.transact((db) =>
-        work({
+      const { result, effects } = await database.transact(async (db) => {
+        const due: (() => unknown)[] = [];
+        const tx: Tx = {
           db,
           ctx,
           now: ctx.now().toISOString(),
-          afterCommit: (effect) => void effects.push(effect),
-          send: (userIds, type, data) =>
-            void effects.push(() => ctx.bus.publish({ kind: 'frame', userIds, type, data })),
-        }),
-      );
+          afterCommit: (effect) => void due.push(effect),
+          send: (userIds, type, data) => void due.push(() => ctx.bus.publish({ kind: 'frame', userIds, type, data })),
+        };
+        return { result: await work(tx), effects: due };
+      });
       for (const effect of effects) {
         (async () => effect())().catch((error: unknown) => ctx.log.error('A step after a commit failed.', { error }));
       }

@@ -4,10 +4,12 @@ import type { Logger } from 'winston';
 import type { DatabaseHandle } from './database';
 import { openPostgresBus } from './postgresBus';
 import { statementNameOf } from './prepared';
-import type { Database } from './schema';
+import type { Database, Db } from './schema';
 
 /** Any number that other programs on this database are unlikely to lock. */
 const SETUP_LOCK = 0x70736a;
+const DEADLOCK = '40P01';
+const DEADLOCK_TRIES = 3;
 
 /** Names the statements that `prepared` built, so that each connection parses and plans them once. */
 function withNamedStatements(pool: pg.Pool): PostgresPool {
@@ -39,10 +41,21 @@ export function openPostgres(connectionString: string, log: Logger): DatabaseHan
   pool.on('connect', (client) => client.on('error', () => {}));
 
   const db = new Kysely<Database>({ dialect: new PostgresDialect({ pool: withNamedStatements(pool) }) });
+
+  /** PostgreSQL ends a deadlock by rolling one side back, which can then simply run again. */
+  async function transact<Result>(work: (tx: Db) => Promise<Result>, tries = DEADLOCK_TRIES): Promise<Result> {
+    try {
+      return await db.transaction().execute(work);
+    } catch (error) {
+      if (tries === 1 || (error as pg.DatabaseError).code !== DEADLOCK) throw error;
+      return transact(work, tries - 1);
+    }
+  }
+
   return {
     dialect: 'postgres',
     db,
-    transact: (work) => db.transaction().execute(work),
+    transact,
     exclusively: (work) =>
       db.transaction().execute(async (tx) => {
         await sql`select pg_advisory_xact_lock(${SETUP_LOCK})`.execute(tx);

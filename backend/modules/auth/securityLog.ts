@@ -39,16 +39,22 @@ export async function readSecurityLog(
     .selectFrom('users')
     .select('id')
     .where((eb) => eb.and(whose));
+  // Chosen from the index alone, so that only the page's events are read and named.
+  const page = db
+    .selectFrom('securityEvents')
+    .select('id')
+    .where('userId', 'in', people)
+    .$if(cursor !== undefined, (query) => query.where('id', '<', cursor!))
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
   const rows = await db
     .selectFrom('securityEvents as event')
     .leftJoin('users as subject', 'subject.id', 'event.userId')
     .leftJoin('users as doer', 'doer.id', 'event.byUserId')
     .selectAll('event')
     .select(['subject.displayName', 'subject.email', 'doer.displayName as byName', 'doer.email as byEmail'])
-    .where('event.userId', 'in', people)
-    .$if(cursor !== undefined, (query) => query.where('event.id', '<', cursor!))
+    .where('event.id', 'in', page)
     .orderBy('event.id', 'desc')
-    .limit(limit + 1)
     .execute();
   return toPage(
     rows,

@@ -1,7 +1,7 @@
 /** The one path by which an attempt, a scan or evidence enters a job's record. */
-import { randomUUID } from 'node:crypto';
 import { lockJob, recordEvents } from '../jobs/history';
 import { announce } from '../notifications/announce';
+import type { Arrival } from './arrival';
 import { flagsFor } from './flags';
 import { findCapture, receiptOf, type Findings } from './queries';
 import { verifiedDevice } from './signatures';
@@ -17,7 +17,6 @@ import type { CaptureRecords } from '@/domain/captureRecords';
 import { countersignedText, type HistoryEvent } from '@/domain/history';
 import { refusalOf, type JobAction } from '@/domain/jobRules';
 import { LIMITS } from '@/domain/limits';
-import { captureStatement } from '@/domain/signing';
 import type { CaptureKind } from '@/domain/vocabulary';
 
 const ACTIONS: Record<CaptureKind, JobAction> = { attempt: 'logAttempt', scan: 'scan', evidence: 'addEvidence' };
@@ -50,26 +49,21 @@ export async function admitCapture(
   throw visible ? new AppError('forbidden', 'Only the assignee can log an attempt.') : noSuchJob();
 }
 
-export interface Arrival<Kind extends CaptureKind> {
-  kind: Kind;
-  jobId: string;
-  input: ParsedCapture<Kind>;
-  /** When the request that carries `sentAt` began, so that a slow upload does not read as a wrong clock. */
-  arrivedAt: Date;
-  /** Called for a new item only. `moves` are the status entries that it brings about unless it is late. */
-  examine(job: JobRow): { findings: Findings[Kind]; jobChanged?: boolean; moves?: HistoryEvent[] };
-}
+/** Called for a new item only. `moves` are the status entries that it brings about unless it is late. */
+type Examine<Kind extends CaptureKind> = (job: JobRow) => {
+  findings: Findings[Kind];
+  jobChanged?: boolean;
+  moves?: HistoryEvent[];
+};
 
 /** `created` is false for a repeat of an item that is already stored. */
 export async function recordCapture<Kind extends CaptureKind>(
   tx: Tx,
-  actor: Member,
-  { kind, jobId, arrivedAt, examine, ...arrival }: Arrival<Kind>,
+  arrival: Arrival<Kind>,
+  examine: Examine<Kind>,
 ): Promise<{ record: CaptureRecords[Kind]; created: boolean }> {
-  const sent = arrival.input as ParsedCapture;
-  const id = sent.id ?? randomUUID();
-  const input = { ...sent, id };
-  const statement = captureStatement(kind, actor.id, jobId, input);
+  const { kind, actor, jobId, id, statement, signatureHolds, arrivedAt } = arrival;
+  const input = arrival.input as ParsedCapture;
   const read = async (): Promise<CaptureRecords[Kind]> => (await findCapture(tx.db, kind, id))!;
 
   const locked = await lockJob(tx, actor.orgId, jobId);
@@ -83,7 +77,7 @@ export async function recordCapture<Kind extends CaptureKind>(
     throw new AppError('ruleViolated', 'This job’s record is full. Create another job.');
 
   const { findings, jobChanged = false, moves = [] } = examine(job);
-  const deviceId = await verifiedDevice(tx, actor, statement, input);
+  const deviceId = await verifiedDevice(tx, actor, input, signatureHolds);
   const clockOffsetMs = input.sentAt ? Date.parse(input.sentAt) - arrivedAt.getTime() : null;
   const seen = { userId: actor.id, receivedAt: tx.now, clockOffsetMs, verified: deviceId !== null, jobChanged };
   const row: CaptureRow = {

@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { logSecurityEvent } from '../auth/securityLog';
+import { arrivalOf } from './arrival';
 import { listOwnLocations, ownLocationsCsv } from './own';
 import { logAttempt, logScan, voidAttempt } from './service';
 import { route, type Route } from '@/backend/core/route';
@@ -17,9 +18,9 @@ export const routes: Route[] = [
     body: attemptInput,
     reply: attemptRecord,
     status: 201,
-    handle({ ctx, actor, params, body }) {
-      const sent = { jobId: params.id, input: body, arrivedAt: ctx.now() };
-      return ctx.write((tx) => logAttempt(tx, actor, sent));
+    async handle({ ctx, actor, params, body }) {
+      const sent = await arrivalOf({ kind: 'attempt', actor, jobId: params.id, input: body, arrivedAt: ctx.now() });
+      return ctx.write((tx) => logAttempt(tx, sent));
     },
   }),
   route({
@@ -31,9 +32,9 @@ export const routes: Route[] = [
     body: scanInput,
     reply: scanRecord,
     status: 201,
-    handle({ ctx, actor, params, body }) {
-      const sent = { jobId: params.id, input: body, arrivedAt: ctx.now() };
-      return ctx.write((tx) => logScan(tx, actor, sent));
+    async handle({ ctx, actor, params, body }) {
+      const sent = await arrivalOf({ kind: 'scan', actor, jobId: params.id, input: body, arrivedAt: ctx.now() });
+      return ctx.write((tx) => logScan(tx, sent));
     },
   }),
   route({

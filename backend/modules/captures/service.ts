@@ -1,42 +1,32 @@
 import { throwIfRefused } from '../jobs/guard';
 import { lockVisibleJob, recordEvents, statusEvents } from '../jobs/history';
 import { loadJobDetail } from '../jobs/queries';
-import { recordCapture, type Arrival } from './record';
+import type { Arrival } from './arrival';
+import { recordCapture } from './record';
 import type { Member, Tx } from '@/backend/core/context';
 import { AppError } from '@/backend/core/errors';
 import { scanResult } from '@/domain/capture';
 import type { Attempt, Scan } from '@/domain/captureRecords';
 import { pathAfterAttempts, statusWithout, withdrawalRefusal } from '@/domain/jobRules';
-import type { CaptureKind } from '@/domain/vocabulary';
 
-type Sent<Kind extends CaptureKind> = Pick<Arrival<Kind>, 'jobId' | 'input' | 'arrivedAt'>;
-
-export async function logAttempt(tx: Tx, actor: Member, sent: Sent<'attempt'>): Promise<Attempt> {
-  const { record } = await recordCapture(tx, actor, {
-    ...sent,
-    kind: 'attempt',
-    examine(job) {
-      const address = sent.input.address ?? job.address;
-      const moves = statusEvents(job.status, pathAfterAttempts(job.status, [sent.input]), 'attempt');
-      return { findings: { address }, jobChanged: address !== job.address, moves };
-    },
+export async function logAttempt(tx: Tx, sent: Arrival<'attempt'>): Promise<Attempt> {
+  const { record } = await recordCapture(tx, sent, (job) => {
+    const address = sent.input.address ?? job.address;
+    const moves = statusEvents(job.status, pathAfterAttempts(job.status, [sent.input]), 'attempt');
+    return { findings: { address }, jobChanged: address !== job.address, moves };
   });
   return record;
 }
 
-export async function logScan(tx: Tx, actor: Member, sent: Sent<'scan'>): Promise<Scan> {
-  const { record } = await recordCapture(tx, actor, {
-    ...sent,
-    kind: 'scan',
-    examine(job) {
-      const expectedBarcode = (sent.input.expectedBarcode ?? job.expectedBarcode) || null;
-      const result = scanResult(sent.input.code, expectedBarcode);
-      if (result === 'mismatch' && !sent.input.confirmedMismatch) throw new AppError('unconfirmedMismatch');
-      return {
-        findings: { expectedBarcode, matched: result === 'verified' },
-        jobChanged: expectedBarcode !== job.expectedBarcode,
-      };
-    },
+export async function logScan(tx: Tx, sent: Arrival<'scan'>): Promise<Scan> {
+  const { record } = await recordCapture(tx, sent, (job) => {
+    const expectedBarcode = (sent.input.expectedBarcode ?? job.expectedBarcode) || null;
+    const result = scanResult(sent.input.code, expectedBarcode);
+    if (result === 'mismatch' && !sent.input.confirmedMismatch) throw new AppError('unconfirmedMismatch');
+    return {
+      findings: { expectedBarcode, matched: result === 'verified' },
+      jobChanged: expectedBarcode !== job.expectedBarcode,
+    };
   });
   return record;
 }

@@ -1,5 +1,5 @@
 import type { Member, Tx } from '@/backend/core/context';
-import { fingerprintOf, verifyText } from '@/backend/core/crypto';
+import { fingerprintOf } from '@/backend/core/crypto';
 import { AppError } from '@/backend/core/errors';
 import { prepared } from '@/backend/core/prepared';
 import type { Envelope } from '@/domain/capture';
@@ -12,14 +12,14 @@ const holderOf = prepared<{ id: string }>()((db, { id }) =>
 export async function verifiedDevice(
   tx: Tx,
   actor: Member,
-  statement: string,
   { publicKey, signature }: Envelope,
+  signatureHolds: boolean,
 ): Promise<string | null> {
   if (!publicKey || !signature) return null;
   const id = fingerprintOf(publicKey);
   const [known] = await holderOf(tx.db, { id });
   if (known && known.userId !== actor.id) throw new AppError('wrongSigner');
-  if (!verifyText(publicKey, statement, signature)) return null;
+  if (!signatureHolds) return null;
   if (!known) {
     const name = tx.db.selectFrom('sessions').select('deviceName').where('id', '=', actor.sessionId);
     await tx.db

@@ -2,8 +2,9 @@
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { promisify } from 'node:util';
+import { liveActor } from '../auth/authenticate';
 import { acceptedType, refusing, removeSpooled, spool, type SpooledFile } from './spool';
-import type { Context } from '@/backend/core/context';
+import type { Actor, Context } from '@/backend/core/context';
 import { AppError } from '@/backend/core/errors';
 import { TOO_MANY_BYTES } from '@/domain/fileType';
 import { LIMITS, type FileType } from '@/domain/limits';
@@ -44,7 +45,7 @@ function explain(cause: unknown): unknown {
 
 /** Reads the form, refuses a file that cannot be stored, and runs `work`. The temporary file lasts no longer than that. */
 export async function receiveForm<Result>(
-  { ctx, req, res }: { ctx: Context; req: Request; res: Response },
+  { ctx, actor, req, res }: { ctx: Context; actor: Actor; req: Request; res: Response },
   work: (form: Form) => Promise<Result>,
 ): Promise<Result> {
   if (!req.is('multipart/form-data')) throw new AppError('invalid', 'Send this as multipart/form-data.');
@@ -63,6 +64,8 @@ export async function receiveForm<Result>(
   const read = promisify(multer({ storage, limits, defParamCharset: 'utf8' }).single('file'));
   try {
     await read(req, res).catch((error: unknown) => Promise.reject(explain(error)));
+    // A form can take hours to arrive, and the session may have been ended meanwhile.
+    await liveActor(ctx.db, ctx, actor.sessionId);
     const spooled = await spooling;
     const file = spooled ? { ...spooled, mimeType: acceptedType(spooled), name: req.file!.originalname } : null;
     return await work({ fields: req.body as Form['fields'], file });

@@ -1,3 +1,4 @@
+import { arrivalOf } from '../captures/arrival';
 import { findCapture } from '../captures/queries';
 import { recordCapture } from '../captures/record';
 import { throwIfRefused } from '../jobs/guard';
@@ -45,16 +46,11 @@ export async function addEvidence(ctx: Context, actor: Member, delivery: Deliver
   const fileName = fields.fileName ?? (cleanLine(file.name).slice(0, 255) || nameForType('', mimeType));
   if (fields.sha256 && fields.sha256 !== sha256) throw new AppError('hashMismatch');
   const input = parseInput(evidenceInput, { ...fields, at: takenAt, fileName, sha256 });
+  const arrival = await arrivalOf({ kind: 'evidence', actor, jobId, input, arrivedAt });
 
   return storeFile(ctx, 'evidence', file, async (tx, { key, claim }) => {
     const findings = { objectKey: key, mimeType, sizeBytes };
-    const { record, created } = await recordCapture(tx, actor, {
-      kind: 'evidence',
-      jobId,
-      input,
-      arrivedAt,
-      examine: () => ({ findings }),
-    });
+    const { record, created } = await recordCapture(tx, arrival, () => ({ findings }));
     if (created && input.attemptId) await refuseForeignAttempt(tx.db, input.attemptId, jobId);
     if (created) await claim();
     await alongside?.(tx);

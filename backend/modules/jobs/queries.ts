@@ -4,7 +4,7 @@ import { listCaptures } from '../captures/queries';
 import { readHistory } from './history';
 import { keyOfDay } from './ordering';
 import { searchJobs, type JobSelection } from './search';
-import { visibleTo } from '@/backend/core/access';
+import { visibleJob, visibleTo } from '@/backend/core/access';
 import type { Context, Member } from '@/backend/core/context';
 import { toPage } from '@/backend/core/paging';
 import { prepared } from '@/backend/core/prepared';
@@ -96,9 +96,9 @@ function statusEventsIn(history: HistoryEntry[]): StatusEvent[] {
 }
 
 /** The caller has checked that the job is visible. The result is also the `JobFacts` that the rules take. */
-export async function loadJobDetail(db: Db, row: JobRow): Promise<JobDetail> {
+export async function loadJobDetail(db: Db, row: JobRow, lastEntry = Infinity): Promise<JobDetail> {
   const { teamId, sortKey, searchText, historySeq, historyHead, ...job } = row;
-  const history = await readHistory(db, job.id);
+  const history = (await readHistory(db, job.id)).slice(0, lastEntry);
   const people = await db
     .selectFrom('users')
     .select(['id', 'displayName', 'email', 'active'])
@@ -115,4 +115,10 @@ export async function loadJobDetail(db: Db, row: JobRow): Promise<JobDetail> {
     ...(await listCaptures(db, job.id)),
     affidavits: await listAffidavits(db, job.id),
   };
+}
+
+/** No lock is held, so the history is cut to match the row: a later entry would tell of a change that the row lacks. */
+export async function readJob(db: Db, actor: Member, id: string): Promise<JobDetail> {
+  const row = await visibleJob(db, actor, id);
+  return loadJobDetail(db, row, row.historySeq);
 }

@@ -1,7 +1,6 @@
 import { createJob, editJob, placePin } from './editing';
-import { listJobs, listPins, loadJobDetail } from './queries';
+import { listJobs, listPins, loadJobDetail, readJob } from './queries';
 import { assignJob, changeStatus } from './workflow';
-import { visibleJob } from '@/backend/core/access';
 import type { Context, Tx } from '@/backend/core/context';
 import { route, type Route } from '@/backend/core/route';
 import type { JobRow } from '@/backend/core/schema';
@@ -57,7 +56,7 @@ export const routes: Route[] = [
     method: 'get',
     path: '/jobs/:id',
     summary: 'Read a job with its history, attempts, scans, evidence and affidavits',
-    handle: async ({ ctx, actor, params }) => loadJobDetail(ctx.db, await visibleJob(ctx.db, actor, params.id)),
+    handle: ({ ctx, actor, params }) => readJob(ctx.db, actor, params.id),
   }),
   route({
     ...oneJob,

@@ -13,6 +13,18 @@ import type { User } from '@/domain/people';
 import { canManage, type Member, type MemberEdit } from '@/domain/team';
 import { ROLE_LABELS } from '@/domain/vocabulary';
 
+/** Of those that the actor can see, by assignee. */
+async function countOpenJobs(db: Db, actor: Caller): Promise<Map<string | null, number>> {
+  const rows = await db
+    .selectFrom('jobs')
+    .select((eb) => ['assigneeId', eb.fn.countAll<number>().as('count')])
+    .where(visibleTo(actor))
+    .where('status', 'in', OPEN)
+    .groupBy('assigneeId')
+    .execute();
+  return new Map(rows.map(({ assigneeId, count }) => [assigneeId, count]));
+}
+
 /** Everyone sees the active members. Deactivated ones show only to those who could reactivate them. */
 export async function listMembers(
   db: Db,
@@ -23,16 +35,6 @@ export async function listMembers(
   const rows = await db
     .selectFrom('users')
     .selectAll()
-    .select((eb) =>
-      eb
-        .selectFrom('jobs')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('assigneeId', '=', 'users.id')
-        .where('status', 'in', OPEN)
-        // A dispatcher sees them all, and the filter would tempt the planner into the whole organization's index.
-        .$if(limited, (jobs) => jobs.where(visibleTo(actor)))
-        .as('openJobs'),
-    )
     .where('orgId', '=', actor.orgId)
     .where('deletedAt', 'is', null)
     .$if(limited, (users) => users.where((eb) => eb('active', '=', 1).or('parentServerId', '=', actor.id)))
@@ -40,18 +42,20 @@ export async function listMembers(
     .orderBy('id')
     .limit(limit + 1)
     .execute();
+  const openJobs = await countOpenJobs(db, actor);
   return toPage(
     rows,
     limit,
     ({ id }) => id,
-    (row) => ({ ...toUser(row), openJobs: row.openJobs ?? 0 }),
+    (row) => ({ ...toUser(row), openJobs: openJobs.get(row.id) ?? 0 }),
   );
 }
 
 async function standingAfter(db: Db, member: UserRow, edit: MemberEdit): Promise<Standing> {
   const { role = member.role, parentServerId = member.parentServerId, active = member.active === 1 } = edit;
   if (role !== 'subServer') return { role, parentServerId: null, active: bit(active) };
-  if (role !== member.role || parentServerId !== member.parentServerId) {
+  // Given a role and no word about a parent, they answer to the dispatchers, like one whose server has left.
+  if (edit.parentServerId !== undefined && (role !== member.role || parentServerId !== member.parentServerId)) {
     await requireParent(db, member.orgId!, parentServerId === member.id ? null : parentServerId);
   }
   return { role, parentServerId, active: bit(active) };
