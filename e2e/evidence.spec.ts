@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { DESKTOP } from './support/browser';
-import { chooseFiles } from './support/evidence';
+import { chooseFiles, savedBy } from './support/evidence';
 import { button } from './support/jobScreens';
 import { expect, test } from './support/test';
 import { LIMITS } from '@/domain/limits';
@@ -37,13 +37,6 @@ async function arrived(firm, job, count) {
   const stored = async () => (await firm.dispatcher.get(`/jobs/${job.id}`)).evidence;
   await expect.poll(stored, { timeout: 60_000 }).toHaveLength(count);
   return storedEvidence(firm.dispatcher, job);
-}
-
-async function saved(page, name) {
-  const saving = page.waitForEvent('download');
-  await page.getByRole('button', { name }).click();
-  const copy = await saving;
-  return { name: copy.suggestedFilename(), sha256: hashOf(readFileSync(await copy.path())) };
 }
 
 test('photos shot at A, retaken, captioned at B and uploaded at C say A', async ({ firm, open }) => {
@@ -208,8 +201,8 @@ test('the viewer shows the record, zooms, saves both copies, opens a PDF and del
   await expect.poll(width).toBe(fitted * 2);
   await page.keyboard.press('Escape');
 
-  expect(await saved(page, 'Save original')).toEqual({ name: 'photo.jpg', sha256: photo.sha256 });
-  expect((await saved(page, 'Save stamped copy')).sha256).toBe(
+  expect(await savedBy(page, 'Save original')).toEqual({ name: 'photo.jpg', sha256: photo.sha256 });
+  expect((await savedBy(page, 'Save stamped copy')).sha256).toBe(
     hashOf((await download(firm.server, photo, 'stamped')).bytes),
   );
 

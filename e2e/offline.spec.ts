@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import AxeBuilder from '@axe-core/playwright';
 import { signInOn } from './support/browser';
+import { savedBy } from './support/evidence';
 import { cardsOn, logAttemptOn } from './support/jobScreens';
 import { addFilesOn, evidenceOn, outboxButtonOn, readyForOffline, startBrowser, storedKeys } from './support/offline';
 import { expect, test } from './support/test';
@@ -51,14 +52,22 @@ test('unopened jobs, a draft and queued work outlive a reload and a browser rest
   await expect(page.getByTestId('outbox-item')).toHaveText([/door\.jpg.*Jordan Marlow.*Queued/, /Nobody home.*Queued/]);
   await expect(page.getByAltText('Queued photo')).toHaveJSProperty('naturalWidth', 900);
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await page.getByRole('button', { name: 'Save copies' }).click();
+  const { sha256 } = await savedBy(page, 'Save file');
+  await page.keyboard.press('Escape');
 
   await server.start();
   await browser.setOffline(false);
   await expect(page.getByText('Everything is sent')).toBeVisible();
   expect(await firm.dispatcher.get(`/jobs/${job.id}`)).toMatchObject({
-    evidence: [{ fileName: 'door.jpg', uploadState: 'done', flags: [] }],
+    evidence: [{ fileName: 'door.jpg', sha256, uploadState: 'done', flags: [] }],
     attempts: [{ outcome: 'nobodyHome', flags: [] }],
   });
+  await page
+    .getByRole('button', { name: /^Open job/ })
+    .first()
+    .click();
+  await expect(evidenceOn(page)).toContainText('Done');
   await browser.close();
 });
 

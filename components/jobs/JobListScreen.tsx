@@ -73,6 +73,7 @@ export function JobListScreen(): ReactElement {
         data={list.jobs}
         renderItem={renderJob}
         initialNumToRender={6}
+        maxToRenderPerBatch={2}
         windowSize={7}
         onEndReached={list.loadMore}
         onEndReachedThreshold={3}

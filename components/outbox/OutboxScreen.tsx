@@ -86,7 +86,7 @@ export function OutboxScreen(): ReactElement {
         keyExtractor={keyOf}
         renderItem={renderRow}
         initialNumToRender={8}
-        maxToRenderPerBatch={4}
+        maxToRenderPerBatch={2}
         windowSize={5}
         contentContainerStyle={[column, styles.list]}
         ListHeaderComponent={
