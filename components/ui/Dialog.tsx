@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { radius, space, type Tone } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/cramped';
 import { makeStyles } from '@/hooks/theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -27,12 +28,15 @@ interface Props {
 export function Dialog(props: Props): ReactElement {
   const { visible, title, message, icon, tone = 'accent', cancelLabel = 'Cancel', onCancel, children } = props;
   const styles = useStyles();
+  const cramped = useIsCramped();
   return (
     <Overlay visible={visible} label={title} placement="center" onClose={onCancel}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        <View style={styles.icon}>
-          <IconTile icon={icon ?? TONE_ICON[tone]} tone={tone} size={56} />
-        </View>
+        {!cramped && (
+          <View style={styles.icon}>
+            <IconTile icon={icon ?? TONE_ICON[tone]} tone={tone} size={56} />
+          </View>
+        )}
         <Text role="heading" aria-level={2} variant="dialogTitle" center>
           {title}
         </Text>

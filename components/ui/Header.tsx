@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/theme';
 import { nameOf } from '@/domain/vocabulary';
 import { useIsCramped } from '@/hooks/cramped';
-import { useGoBack } from '@/hooks/layout';
+import { useGoBack, useIsWide } from '@/hooks/layout';
 import { useSession } from '@/hooks/session';
 import { makeStyles } from '@/hooks/theme';
 import { Avatar } from './Avatar';
@@ -16,6 +16,8 @@ import { Text } from './Text';
 
 /** On a narrower phone the title is smaller, and has the avatar's room. */
 const ROOMY_FROM = 375;
+/** On a phone, a longer title is set smaller before it takes a second line. */
+const LARGE_TITLE_CHARS = 16;
 
 interface Props {
   title: string;
@@ -46,6 +48,8 @@ export function Header({
   const { user } = useSession();
   const roomy = useWindowDimensions().width >= ROOMY_FROM;
   const cramped = useIsCramped();
+  const wide = useIsWide();
+  const large = !cramped && (wide || (roomy && title.length <= LARGE_TITLE_CHARS));
   const above = eyebrow ?? user?.organization?.name;
   return (
     <View style={styles.glow}>
@@ -75,9 +79,9 @@ export function Header({
             <Text
               role="heading"
               aria-level={1}
-              variant={roomy && !cramped ? 'headerTitle' : 'dialogTitle'}
+              variant={large ? 'headerTitle' : 'dialogTitle'}
               color="onColor"
-              numberOfLines={cramped ? 1 : 2}
+              numberOfLines={cramped || wide ? 1 : 2}
               maxFontSizeMultiplier={1.4}
             >
               {title}
@@ -114,7 +118,7 @@ const useStyles = makeStyles((t) => ({
   disc: { position: 'absolute', borderRadius: radius.round, backgroundColor: t.colors.disc },
   upperDisc: { width: 150, height: 150, top: -60, right: -40 },
   lowerDisc: { width: 100, height: 100, bottom: -45, left: -35 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 64 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 68 },
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.round, borderColor: t.colors.glassEdge },
   words: { flex: 1 },
   actions: { flexDirection: 'row', gap: space.sm },

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, type GradientName } from '@/constants/theme';
+import { layout, radius, space, type GradientName } from '@/constants/theme';
 import { useIsCramped } from '@/hooks/cramped';
-import { useIsWide } from '@/hooks/layout';
 import { makeStyles } from '@/hooks/theme';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
@@ -22,10 +21,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** Rises from the bottom on a phone; in the office layout it stands in the middle. */
+/** Rises from the bottom on a phone; on a tablet and in the office it stands in the middle. */
 export function Sheet({ title, subtitle, tone = 'jobs', footer, children, ...overlay }: Props): ReactElement {
   const styles = useStyles();
-  const wide = useIsWide();
+  const wide = useWindowDimensions().width >= layout.column;
   const { bottom } = useSafeAreaInsets();
   const cramped = useIsCramped();
   const band = (
@@ -74,7 +73,12 @@ const useStyles = makeStyles((t) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: t.colors.page,
   },
-  floating: { borderRadius: radius.sheet, boxShadow: t.shadows.float },
+  floating: {
+    borderWidth: t.scheme === 'dark' ? 1 : 0,
+    borderColor: t.colors.edge,
+    borderRadius: radius.sheet,
+    boxShadow: t.shadows.float,
+  },
   band: {
     flexDirection: 'row',
     alignItems: 'center',
