@@ -26,5 +26,5 @@ export interface DatabaseHandle {
 export async function openDatabase(config: Config, log: Logger): Promise<DatabaseHandle> {
   return config.databaseUrl
     ? (await import('./postgres')).openPostgres(config.databaseUrl, log)
-    : (await import('./sqlite')).openSqlite(config.dataDir);
+    : (await import('./sqlite')).openSqlite(config.dataDir, log);
 }

@@ -1,12 +1,16 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect, type SqliteStatement } from 'kysely';
 import path from 'node:path';
+import type { Logger } from 'winston';
 import { createLocalBus } from './bus';
 import type { DatabaseHandle, Transact } from './database';
 import type { Database, Db } from './schema';
 
 const CACHED_STATEMENTS = 500;
 const WRITES_PER_COMMIT = 64;
+/** Eight times the default, so that a page which many writes touch is copied from the log once. */
+const LOG_PAGES = 8000;
+const EMPTY_LOG_EVERY_MS = 10 * 60_000;
 
 interface Write {
   work(db: Db): Promise<unknown>;
@@ -101,7 +105,17 @@ function groupCommits(sqlite: Sqlite.Database, db: Db): Transact {
     });
 }
 
-export function openSqlite(dataDir: string): DatabaseHandle {
+/** Until the log is emptied, what was deleted can still be read from the files. It does not wait for a backup. */
+function emptyLog(dataDir: string): void {
+  const sqlite = new Sqlite(sqlitePath(dataDir), { timeout: 0, fileMustExist: true });
+  try {
+    sqlite.pragma('wal_checkpoint(TRUNCATE)');
+  } finally {
+    sqlite.close();
+  }
+}
+
+export function openSqlite(dataDir: string, log: Logger): DatabaseHandle {
   const sqlite = new Sqlite(sqlitePath(dataDir));
   sqlite.pragma('journal_mode = WAL');
   // In WAL mode the default is NORMAL, which loses acknowledged commits in a power cut.
@@ -110,6 +124,14 @@ export function openSqlite(dataDir: string): DatabaseHandle {
   sqlite.pragma('foreign_keys = ON');
   // A deleted account's name must not linger in free pages.
   sqlite.pragma('secure_delete = ON');
+  sqlite.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
+  const emptying = setInterval(() => {
+    try {
+      emptyLog(dataDir);
+    } catch (error) {
+      log.warn('The database’s log could not be emptied.', { error });
+    }
+  }, EMPTY_LOG_EVERY_MS).unref();
 
   const db = withKysely(sqlite);
   const transact = groupCommits(sqlite, db);
@@ -138,6 +160,9 @@ export function openSqlite(dataDir: string): DatabaseHandle {
         .selectAll()
         .stream(),
     openBus: async () => createLocalBus(),
-    close: () => db.destroy(),
+    close() {
+      clearInterval(emptying);
+      return db.destroy();
+    },
   };
 }
