@@ -138,6 +138,15 @@ test('distance from the pin is given only for what was captured for the pin’s 
   expect((await packetOf(job)).summary.match(/(?<=From the job’s pin<\/th><td>)[^<]+/g)).toEqual(['11 m', '22 m']);
 });
 
+test('a position from over a minute before its capture is flagged', async () => {
+  const job = await assignedJob(firm);
+  for (const fixAt of ['2026-03-03T15:09:00Z', '2026-03-03T15:08:30Z'])
+    await phone.attempt(job, { at: '2026-03-03T15:10:00Z', fixAt });
+  expect((await packetOf(job)).summary.match(/Earlier fix.*?capture/g)).toEqual([
+    expect.stringContaining('90 seconds'),
+  ]);
+});
+
 test('an evening capture gives the next day’s date with its UTC time', async () => {
   const job = await assignedJob(firm);
   await phone.attempt(job, { at: '2026-03-03T02:10:09.000Z' });

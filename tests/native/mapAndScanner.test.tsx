@@ -22,6 +22,7 @@ async function pressPin(job) {
   }
   const page = await until(() => loadedPage('leaflet'));
   page.post(PAGE_READY);
+  page.post({ type: 'moved', camera: { lat: job.lat, lng: job.lng, zoom: 11 } });
   await until(() => page.scripts.some((script) => script.includes('Jordan Marlow, Assigned, approximate')));
   page.post({ type: 'marker', id: job.id });
 }
@@ -46,7 +47,7 @@ test('offline, a mismatch is saved once confirmed, also when the system has ende
   phone.renderApp(`/jobs/${job.id}/scan`);
   const first = await until(() => loadedPage('zxing'));
   first.post(PAGE_READY);
-  await phone.goOffline();
+  phone.goOffline();
 
   const isAsked = (page) => page.scripts.some((script) => script.includes('data:image/jpeg;base64,/9j/'));
   fireEvent.press(await screen.findByRole('button', { name: 'Scan', disabled: false }));
@@ -60,7 +61,7 @@ test('offline, a mismatch is saved once confirmed, also when the system has ende
 
   fireEvent.press(await screen.findByLabelText('Confirm mismatch'));
   await screen.findByText('Mismatch confirmed');
-  await phone.goOnline();
+  phone.goOnline();
   const stored = [{ code: 'XYZ999', matched: false, confirmedMismatch: true, lat: phone.gps.lat, flags: [] }];
   await until(async () => expect((await world.firm.dispatcher.get(`/jobs/${job.id}`)).scans).toMatchObject(stored));
 });

@@ -1,5 +1,4 @@
 /** Thumbnails and stamped copies: drawn when first asked for, a few at a time, and never written to disk. */
-import { buffer } from 'node:stream/consumers';
 import { drawStamp, drawThumbnail } from './render';
 import { createWorkshop } from './workshop';
 import type { Context } from '@/backend/core/context';
@@ -15,7 +14,9 @@ import { isTimeZone } from '@/domain/time';
 const workshop = createWorkshop({ atOnce: 2, mostWaiting: 500, cacheBytes: 32 * 2 ** 20 });
 
 async function drawFrom(ctx: Context, item: Evidence, draw: (original: Buffer) => Promise<Buffer>): Promise<Buffer> {
-  const original = await buffer(await openStored(ctx, item.objectKey));
+  const stored = await openStored(ctx, item.objectKey);
+  // Node's `buffer()` goes through a Blob, whose copy of the file lasts until a full collection.
+  const original = Buffer.concat(await stored.toArray());
   if (sha256(original) !== item.sha256)
     throw new Error(`The stored file ${item.objectKey} no longer matches its hash.`);
   return draw(original).catch((cause: unknown) => {
@@ -48,6 +49,10 @@ export async function stampedCopyOf(ctx: Context, item: Evidence): Promise<Buffe
     return drawFrom(ctx, item, (original) => drawStamp(original, lines));
   });
 }
+
+/** The same, for a proof packet, whose hundreds of copies would only push the thumbnails out of the cache. */
+export const uncachedStampedCopyOf = (ctx: Context, item: Evidence): Promise<Buffer> =>
+  stampedCopyOf(ctx, item).finally(() => workshop.forget(`${item.objectKey} stamp`));
 
 export function forgetCopies({ objectKey }: Evidence): void {
   for (const kind of ['thumbnail', 'stamp']) workshop.forget(`${objectKey} ${kind}`);

@@ -1,59 +1,66 @@
-/** Draws thumbnails and stamps. sharp and canvas are large, so they load when the first picture is asked for. */
+/** Draws thumbnails and stamps. sharp and fontkit are large, so they load when the first picture is asked for. */
+import type { Font } from 'fontkit';
 import { createRequire } from 'node:module';
 import type { Sharp } from 'sharp';
+import { fitWithin, type Size } from '@/domain/imageHeader';
 import { LIMITS } from '@/domain/limits';
 
 const THUMBNAIL_PX = 480;
 /** A smaller photo is not enlarged: it is centred over a band this wide, to keep the words readable. */
 const MIN_STAMP_WIDTH = 720;
-const FONT = 'Stamp';
+const FONT_FILE = 'dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf';
 
-async function upright(original: Buffer, edge: number): Promise<Sharp> {
+let stampFont: Font | undefined;
+
+async function upright(original: Buffer, edge: number): Promise<Size & { picture: Sharp }> {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
   // Cameras write many harmless oddities. Only missing picture data makes a copy untrue.
-  return sharp(original, { limitInputPixels: LIMITS.imagePixels, failOn: 'truncated' })
+  const picture = sharp(original, { limitInputPixels: LIMITS.imagePixels, failOn: 'truncated' });
+  const size = fitWithin((await picture.metadata()).autoOrient, edge);
+  picture
     .autoOrient()
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .resize({ ...size, fit: 'fill' })
     .flatten({ background: 'white' })
     .toColourspace('srgb');
+  return { ...size, picture };
 }
 
 export async function drawThumbnail(original: Buffer): Promise<Buffer> {
-  return (await upright(original, THUMBNAIL_PX)).jpeg({ quality: 75 }).toBuffer();
+  return (await upright(original, THUMBNAIL_PX)).picture.jpeg({ quality: 75 }).toBuffer();
 }
 
-async function drawBand(lines: string[], width: number): Promise<{ png: Buffer; height: number }> {
-  const { createCanvas, GlobalFonts } = await import('@napi-rs/canvas');
-  if (!GlobalFonts.has(FONT)) {
-    const file = createRequire(import.meta.url).resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf');
-    GlobalFonts.registerFromPath(file, FONT);
-  }
+/** An SVG of the letters' outlines, so that it needs none of the system's fonts. A line too long is narrowed. */
+async function drawBand(lines: string[], width: number): Promise<{ svg: Buffer; height: number }> {
+  const { openSync } = await import('fontkit');
+  const font = (stampFont ??= openSync(createRequire(import.meta.url).resolve(FONT_FILE)) as Font);
   const size = Math.round(width / 36);
   const leading = Math.round(size * 1.45);
   const height = leading * lines.length + size;
-  const canvas = createCanvas(width, height);
-  const pen = canvas.getContext('2d');
-  pen.fillStyle = 'black';
-  pen.fillRect(0, 0, width, height);
-  pen.fillStyle = 'white';
-  pen.font = `${size}px ${FONT}`;
-  pen.textBaseline = 'middle';
-  lines.forEach((line, row) => pen.fillText(line, size, size / 2 + leading * (row + 0.5), width - 2 * size));
-  return { png: await canvas.encode('png'), height };
+  const scale = size / font.unitsPerEm;
+  const rows = lines.map((line, row) => {
+    const { glyphs, positions } = font.layout(line);
+    let [outline, advance] = ['', 0];
+    for (const [at, glyph] of glyphs.entries()) {
+      outline += glyph.path.translate(advance, 0).toSVG();
+      advance += positions[at]!.xAdvance;
+    }
+    const across = Math.min(scale, (width - 2 * size) / advance);
+    const baseline = leading * (row + 1) + size / 8;
+    return `<path fill="white" transform="matrix(${across} 0 0 ${-scale} ${size} ${baseline})" d="${outline}"/>`;
+  });
+  return { svg: Buffer.from(`<svg width="${width}" height="${height}">${rows.join('')}</svg>`), height };
 }
 
 /** The words go on a band beneath the photo, so that they hide none of it. */
 export async function drawStamp(original: Buffer, lines: string[]): Promise<Buffer> {
-  const { default: sharp } = await import('sharp');
   const photo = await upright(original, LIMITS.photoEdgePx);
-  const { data, info } = await photo.raw({ depth: 'uchar' }).toBuffer({ resolveWithObject: true });
-  const width = Math.max(info.width, MIN_STAMP_WIDTH);
-  const band = await drawBand(lines, width);
-  const left = Math.floor((width - info.width) / 2);
-  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } })
-    .extend({ left, right: width - info.width - left, bottom: band.height, background: 'black' })
-    .composite([{ input: band.png, left: 0, top: info.height }])
-    .jpeg({ quality: 88 })
-    .toBuffer();
+  const width = Math.max(photo.width, MIN_STAMP_WIDTH);
+  const { svg, height } = await drawBand(lines, width);
+  const left = Math.floor((width - photo.width) / 2);
+  const stamped = photo.picture
+    .extend({ left, right: width - photo.width - left, bottom: height, background: 'black' })
+    .composite([{ input: svg, left: 0, top: photo.height }]);
+  // Optimised coding holds the whole picture in memory, and a proof packet draws hundreds in a row.
+  return stamped.jpeg({ quality: 88, optimiseCoding: false }).toBuffer();
 }

@@ -1,7 +1,7 @@
 /** Writes a job's proof packet. */
 import type { Writable } from 'node:stream';
 import { csvHead, csvRows, fieldColumns, LOCATION_COLUMNS, type Columns } from '../captures/csv';
-import { stampedCopyOf } from '../evidence/copies';
+import { uncachedStampedCopyOf } from '../evidence/copies';
 import { audit } from './audit';
 import { affidavitPath, factsPath, originalPath, PATHS, recordPath, stampedPath, sumsLines } from './format';
 import { keyToPem, signatureToDer } from './opensslForms';
@@ -39,7 +39,7 @@ async function addEvidence(ctx: Context, zip: ZipWriter, { job, entryOf }: Snaps
     const path = originalPath(seq, item.sha256, item.mimeType);
     await addStored(ctx, zip, path, item.objectKey);
     if (!hasStamp(item) || zip.hashes.get(path) !== item.sha256) continue;
-    const stamped = await stampedCopyOf(ctx, item).catch((error: unknown) => {
+    const stamped = await uncachedStampedCopyOf(ctx, item).catch((error: unknown) => {
       const cannotBeDrawn = error instanceof AppError && error.code === 'ruleViolated';
       if (!cannotBeDrawn) throw error;
     });

@@ -17,7 +17,7 @@ function newPage() {
 
 export function WebView({ ref, ...props }) {
   const [page] = useState(newPage);
-  useImperativeHandle(ref, () => ({ injectJavaScript: (script) => page.scripts.push(script) }));
+  useImperativeHandle(ref, () => ({ injectJavaScript: (script) => void page.scripts.push(script) }));
   useEffect(() => {
     pages.add(Object.assign(page, { props }));
     return () => void pages.delete(page);
