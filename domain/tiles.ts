@@ -20,5 +20,7 @@ export const ZOOM = {
 } as const;
 
 export const ATTRIBUTION = 'Natural Earth; US Census Bureau; place names (c) GeoNames, CC BY 4.0';
+/** For a small map: the one credit that a licence requires. */
+export const SHORT_ATTRIBUTION = '© GeoNames, CC BY 4.0';
 
 export const tileKey = ({ z, x, y }: Tile): string => `${z}/${x}/${y}`;

@@ -5,7 +5,7 @@ import type { LocationRecord } from '@/domain/captureRecords';
 import { distanceM, pointOf, type Pinned, type Point } from '@/domain/geo';
 import { formatAge } from '@/domain/time';
 import { locateMe, ownPositionStore, watchPermission, type OwnPosition } from '@/services/location';
-import { formatDistance, unitFor } from '@/services/location/distance';
+import { formatDistance, formatRoughDistance, unitFor } from '@/services/location/distance';
 
 export { openLocationSettings } from '@/services/location';
 export { isPoor } from '@/services/location/search';
@@ -31,8 +31,8 @@ export function useOwnPosition(): OwnPosition & { age: string | null; locateMe: 
 }
 
 /** In miles or kilometres, as the device's locale has it. */
-export function localDistance(metres: number): string {
-  return formatDistance(metres, unitFor(getLocales()[0]));
+export function localDistance(metres: number, format = formatDistance): string {
+  return format(metres, unitFor(getLocales()[0]));
 }
 
 /** "1.2 mi"; "~3.4 km" to an approximate pin; a dash with no fix or no pin. */
@@ -40,7 +40,7 @@ export function useDistanceTo(job: Pinned): string {
   const fix = useStore(ownPositionStore, (state) => state.fix);
   const pin = pointOf(job);
   if (!fix || !pin) return '—';
-  return `${job.pinPrecision === 'manual' ? '' : '~'}${localDistance(distanceM(fix, pin))}`;
+  return localDistance(distanceM(fix, pin), job.pinPrecision === 'manual' ? formatDistance : formatRoughDistance);
 }
 
 export function distanceFromAddress(door: Point | null, capture: Pick<LocationRecord, 'lat' | 'lng'>): string | null {

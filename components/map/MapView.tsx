@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
 import type { Point } from '@/domain/geo';
 import type { Size } from '@/domain/imageHeader';
-import { ATTRIBUTION, ZOOM } from '@/domain/tiles';
+import { ATTRIBUTION, SHORT_ATTRIBUTION, ZOOM } from '@/domain/tiles';
 import { makeStyles } from '@/hooks/theme';
 import { cameraFraming, clampZoom, type Covered, type MapCamera } from '@/utils/mapCamera';
 import type { MapEvent } from './MapEngine.types';
@@ -106,7 +106,7 @@ function SizedMap({ ref, size, covered = UNCOVERED, ...props }: Props & { size: 
           </View>
         )}
         <Text variant="meta" maxFontSizeMultiplier={1.2} style={styles.attribution}>
-          {ATTRIBUTION}
+          {still ? SHORT_ATTRIBUTION : ATTRIBUTION}
         </Text>
       </View>
     </>

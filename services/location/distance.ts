@@ -20,3 +20,8 @@ export function formatDistance(metres: number, unit: DistanceUnit): string {
   if (amount < 0.1) return unit === 'km' ? `${Math.round(metres)} m` : `${Math.round(metres / 0.3048)} ft`;
   return `${amount < 9.95 ? amount.toFixed(1) : Math.round(amount).toLocaleString('en-US')} ${unit}`;
 }
+
+/** To the middle of a ZIP area or town, which says nothing of the last mile: "~3.4 mi", "< 1 mi". */
+export function formatRoughDistance(metres: number, unit: DistanceUnit): string {
+  return metres < METRES[unit] ? `< 1 ${unit}` : `~${formatDistance(metres, unit)}`;
+}

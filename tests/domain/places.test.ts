@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { canonicalJson } from '@/domain/canonical';
 import { typedPoint } from '@/domain/coordinates';
 import { distanceM, formatPoint } from '@/domain/geo';
-import { formatDistance, unitFor } from '@/services/location/distance';
+import { formatDistance, formatRoughDistance, unitFor } from '@/services/location/distance';
 
 describe('typed coordinates', () => {
   test.each([
@@ -79,4 +79,12 @@ test('canonical JSON is one text for one value, however its keys were ordered', 
     return canonicalJson(Object.fromEntries(Object.entries(JSON.parse(text)).reverse())) === text;
   };
   fc.assert(fc.property(fc.dictionary(fc.string(), fc.jsonValue()), isStable), { seed: 5 });
+});
+
+test.each([
+  [124, 'mi', '< 1 mi'],
+  [1200, 'mi', '< 1 mi'],
+  [1200, 'km', '~1.2 km'],
+] as const)('%d m to an approximate pin, in %s, reads %s', (metres, unit, text) => {
+  expect(formatRoughDistance(metres, unit)).toBe(text);
 });
