@@ -126,7 +126,8 @@ test('10 requests, the socket and a second tab meet 401 together: one refresh, a
   const note = (request) => oldTokens.add(request.headers().authorization);
   context.on('request', note);
   for (const tab of tabs) {
-    await tab.goto(`/app/jobs/${job.id}`);
+    // A tab shows the saved job before it has a token.
+    await Promise.all([tab.waitForResponse('**/me'), tab.goto(`/app/jobs/${job.id}`)]);
     await button(tab, 'Edit job').waitFor();
     await tab.waitForLoadState('networkidle');
   }

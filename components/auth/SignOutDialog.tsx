@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { countOf } from '@/domain/text';
 import { useSignOut } from '@/hooks/account';
+import { useUnsentMessageCount } from '@/hooks/messages';
 import { useOutboxView, useUnsentCount } from '@/hooks/queue';
 import { ActionDialog } from './ActionDialog';
 import { SendFirst } from './SendFirst';
@@ -9,9 +10,14 @@ export function SignOutDialog(props: { visible: boolean; onCancel: () => void })
   const signOut = useSignOut();
   const { loaded } = useOutboxView();
   const unsent = useUnsentCount();
+  const messages = useUnsentMessageCount();
+  const losses = [
+    unsent > 0 && countOf(unsent, 'unsent item'),
+    messages > 0 && countOf(messages, 'unsent chat message'),
+  ].filter(Boolean);
   // A queue that has not been read may hold anything.
-  const atRisk = unsent > 0 || !loaded;
-  const held = loaded ? `holds ${countOf(unsent, 'unsent item')}` : 'may hold unsent items';
+  const atRisk = losses.length > 0 || !loaded;
+  const held = loaded ? `holds ${losses.join(' and ')}` : 'may hold unsent items';
   return (
     <ActionDialog
       {...props}

@@ -142,6 +142,7 @@ test('refreshes, signs out and is deactivated', async () => {
   const { items } = await call({ token }, 'GET /auth/sessions');
   expect(items).toMatchObject([{ id: expect.any(String), deviceName: expect.any(String), current: true }]);
   await call({ token }, 'POST /auth/signout', undefined, 204);
+  expect(await call(office, `PATCH /users/${field.id}`, { role: 'subServer' })).toMatchObject({ parentServerId: null });
   await call(office, `PATCH /users/${helper.id}`, { active: false });
   for (const user of [{ token }, helper]) await call(user, 'GET /jobs', undefined, 401);
 });
