@@ -25,9 +25,7 @@ export async function fillChat(server, person, { id: conversationId }, count) {
   const line = await openSocket(server, person);
   for (let number = 1; number <= count; number++) {
     line.send('message.send', { id: randomUUID(), conversationId, text: `Note ${number}.` });
-    if (number % 200 && number < count) continue;
-    await line.settle();
-    line.frames.length = 0;
   }
+  await line.settle();
   line.socket.close();
 }
