@@ -1,16 +1,14 @@
 import { getLocales } from 'expo-localization';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { LocationRecord } from '@/domain/captureRecords';
 import { distanceM, pointOf, type Pinned, type Point } from '@/domain/geo';
-import { formatAge } from '@/domain/time';
+import { useAge } from '@/hooks/ticking';
 import { locateMe, ownPositionStore, watchPermission, type OwnPosition } from '@/services/location';
 import { formatDistance, formatRoughDistance, unitFor } from '@/services/location/distance';
 
 export { openLocationSettings } from '@/services/location';
 export { isPoor } from '@/services/location/search';
-
-const AGE_TICK_MS = 30_000;
 
 export function useLocationPermission(): OwnPosition['permission'] {
   useEffect(watchPermission, []);
@@ -21,13 +19,7 @@ export function useLocationPermission(): OwnPosition['permission'] {
 export function useOwnPosition(): OwnPosition & { age: string | null; locateMe: typeof locateMe } {
   const { fix, locating } = useStore(ownPositionStore);
   const permission = useLocationPermission();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    if (!fix) return undefined;
-    const timer = setInterval(() => setNow(Date.now()), AGE_TICK_MS);
-    return () => clearInterval(timer);
-  }, [fix]);
-  return { fix, permission, locating, age: fix && formatAge(now - fix.heldSince), locateMe };
+  return { fix, permission, locating, age: useAge(fix?.heldSince), locateMe };
 }
 
 /** In miles or kilometres, as the device's locale has it. */

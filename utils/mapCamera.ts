@@ -1,4 +1,5 @@
 /** Where a map looks, in Web Mercator. Every engine is steered through this one form. */
+import { clamp } from './clamp';
 import type { Point } from '@/domain/geo';
 import type { Size } from '@/domain/imageHeader';
 import { TILE_POINTS, ZOOM } from '@/domain/tiles';
@@ -20,7 +21,6 @@ const FRAME_MARGIN = 80;
 const LAST_LATITUDE = 85.0511;
 const DEGREE = Math.PI / 180;
 
-const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
 const worldPoints = (zoom: number): number => TILE_POINTS * 2 ** zoom;
 
 export const clampZoom = (zoom: number, max: number = ZOOM.max): number => clamp(zoom, ZOOM.min, max);

@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import type { Size } from '@/domain/imageHeader';
 
 /** A point, measured from the middle of the frame. */
@@ -12,8 +13,6 @@ export interface Zoom extends Offset {
 
 export const FITTED: Zoom = { scale: 1, x: 0, y: 0 };
 export const MAX_SCALE = 8;
-
-const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
 
 /** Scales by `factor` and brings what lay under `from` to `to`, without letting the picture leave the frame. */
 export function moveZoom(zoom: Zoom, frame: Size, factor: number, from: Offset, to: Offset = from): Zoom {

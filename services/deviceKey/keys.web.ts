@@ -1,12 +1,10 @@
 import { get, update } from 'idb-keyval';
 import { durableStore } from '../indexedDb.web';
 import type { LoadKey } from './keys.types';
+import { toHex } from '@/utils/hex';
 
 // A database of its own, which signing out does not clear.
 const store = durableStore('device-keys');
-
-const toHex = (bytes: ArrayBuffer): string =>
-  Array.from(new Uint8Array(bytes), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 async function createPair(userId: string): Promise<CryptoKeyPair> {
   let pair = await crypto.subtle.generateKey({ name: 'ECDSA', namedCurve: 'P-256' }, false, ['sign']);

@@ -4,6 +4,7 @@ import { lockVisibleJob } from '../jobs/history';
 import { loadJobDetail } from '../jobs/queries';
 import { PACKET_FORMAT, type Manifest, type Records } from './format';
 import type { Member, Tx } from '@/backend/core/context';
+import { readOrganization } from '@/backend/modules/people/me';
 import type { SignedAffidavit } from '@/domain/affidavit';
 import type { JobDetail } from '@/domain/job';
 import type { Organization } from '@/domain/people';
@@ -27,11 +28,7 @@ export async function takeSnapshot(tx: Tx, actor: Member, jobId: string): Promis
   const historyHead = { seq: row.historySeq, hash: row.historyHead };
   return {
     about: { packetFormat: PACKET_FORMAT, jobId, exportedAt: tx.now, exportedBy: actor.id, historyHead },
-    organization: await db
-      .selectFrom('organizations')
-      .selectAll()
-      .where('id', '=', row.orgId)
-      .executeTakeFirstOrThrow(),
+    organization: await readOrganization(db, row.orgId),
     job,
     records: {
       history: job.history,
