@@ -17,7 +17,7 @@ test('the list is searched and filtered beside the open job, and shows distances
   const page = await open(firm.dispatcher, { viewport: DESKTOP });
   await expect(cardsOn(page)).toHaveText([/José.*Overdue.*—/, /Ada.*Sam Okafor.*Rush/, /Ben/]);
   await button(page, 'Locate me').click();
-  await expect(cardsOn(page)).toHaveText([/~1\d(\.\d)? mi/, /~/, /—/]);
+  await expect(cardsOn(page)).toHaveText([/~1\d(\.\d)? mi/, /< 1 mi/, /—/]);
 
   await page.getByRole('checkbox', { name: 'Overdue' }).click();
   await expect(cardsOn(page)).toHaveText([/José/]);

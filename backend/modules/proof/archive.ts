@@ -96,10 +96,13 @@ async function index(zip: ZipFile): Promise<Archive> {
 }
 
 /** Rejects with the reason if the file is not a ZIP within the limits. */
-export async function withArchive<Result>(file: string, use: (archive: Archive) => Promise<Result>): Promise<Result> {
+export async function withArchive<Result>(
+  file: string,
+  examine: (archive: Archive) => Promise<Result>,
+): Promise<Result> {
   const zip = await openPromise(file, { autoClose: false, strictFileNames: true });
   try {
-    return await use(await index(zip));
+    return await examine(await index(zip));
   } finally {
     zip.close();
   }
