@@ -72,6 +72,9 @@ module.exports = defineConfig([
       ],
     },
   },
-  // Playwright's fixtures call a function named `use`.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    // Node code has neither hooks nor Metro's inlined settings.
+    files: ['{backend,bench,e2e,scripts,tests}/**/*.{ts,js,mjs}'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
 ]);

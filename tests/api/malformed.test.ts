@@ -1,6 +1,5 @@
 /** Sends every route and socket event what no client should: none may answer 5xx or hang. */
 import fc from 'fast-check';
-import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import * as z from 'zod';
 import { assignedJob, attemptFields, buildFirm, jobFields, logAttempt, uniqueEmail } from '../support/firm';
