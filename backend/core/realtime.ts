@@ -1,6 +1,7 @@
 import type { IncomingMessage, Server } from 'node:http';
 import { STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { WebSocketServer, type WebSocket } from 'ws';
 import * as z from 'zod';
 import { isForeignOrigin, requireAccess } from './access';
@@ -141,7 +142,21 @@ export function attachRealtime(
     }
   });
 
+  /** An instance can die between ending a session and saying so. One at a time, so that requests are not held up. */
+  async function closeEnded(): Promise<void> {
+    for (const { socket, sessionId } of everyone()) {
+      await nextTurn();
+      try {
+        await authenticator.bySession(ctx, sessionId);
+      } catch (error) {
+        if (toAppError(error).status !== 401) return;
+        socket.close(CLOSE.sessionEnded);
+      }
+    }
+  }
+
   const heartbeat = setInterval(() => {
+    void closeEnded();
     for (const connection of everyone()) {
       if (connection.alive) connection.socket.ping();
       else connection.socket.terminate();

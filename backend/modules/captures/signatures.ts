@@ -1,3 +1,4 @@
+import { lockUser } from '../people/team';
 import type { Member, Tx } from '@/backend/core/context';
 import { fingerprintOf } from '@/backend/core/crypto';
 import { AppError } from '@/backend/core/errors';
@@ -21,6 +22,8 @@ export async function verifiedDevice(
   if (known && known.userId !== actor.id) throw new AppError('wrongSigner');
   if (!signatureHolds) return null;
   if (!known) {
+    // Takes turns with the account's deletion, which would miss this row and leave the device's name in it.
+    await lockUser(tx, { id: actor.id });
     const name = tx.db.selectFrom('sessions').select('deviceName').where('id', '=', actor.sessionId);
     await tx.db
       .insertInto('deviceKeys')

@@ -1,5 +1,5 @@
 /** Each person's order and unread counts are kept as messages arrive, so that reading them costs only a page. */
-import type { SelectQueryBuilder } from 'kysely';
+import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import { markRead } from '../notifications/store';
 import { lockConversation, requireMember } from './membership';
 import type { ConversationRow } from './tables';
@@ -55,11 +55,9 @@ export async function readConversation(tx: Tx, actor: Member, { conversationId, 
 export function inboxOf(db: Db, actor: Member): SelectQueryBuilder<Database, 'inboxes', object> {
   return db
     .selectFrom('inboxes')
+    .leftJoin('jobs', 'jobs.id', 'inboxes.conversationId')
     .where('inboxes.userId', '=', actor.id)
-    .where(({ selectFrom, exists, not, or }) => {
-      const job = selectFrom('jobs').select('jobs.id').whereRef('jobs.id', '=', 'inboxes.conversationId');
-      return or([exists(job.where(visibleTo(actor))), not(exists(job))]);
-    });
+    .where((eb) => eb('jobs.id', 'is', null).or(visibleTo(actor)(expressionBuilder())));
 }
 
 export async function countUnread(db: Db, actor: Member): Promise<number> {
