@@ -38,6 +38,7 @@ function AddEvidence({ job, gone }: Props): ReactElement {
   const [shooting, setShooting] = useState(false);
   const heldCount = Object.keys(tray.held).length;
   const others = outsideTray(tray, items);
+  const movedOn = gone || !isOpen(job.status);
 
   const footer =
     heldCount > 0 ? (
@@ -52,19 +53,20 @@ function AddEvidence({ job, gone }: Props): ReactElement {
     );
 
   return (
-    <DropTarget onFiles={(files) => void tray.addBatch({ files, source: 'file' })}>
+    <DropTarget onFiles={movedOn ? null : (files) => void tray.addBatch({ files, source: 'file' })}>
       <Screen header={headerFor(job)} footer={footer}>
-        {(gone || !isOpen(job.status)) && (
+        {movedOn ? (
           <Notice
             tone="warning"
             title={gone ? 'This job is no longer yours' : 'This job has just been closed'}
             message="What you have added still reaches the office, as a late arrival."
           />
+        ) : (
+          <SourceTiles
+            compact={items.length > 0}
+            onChoose={(source) => (source === 'camera' ? setShooting(true) : void tray.pick(source))}
+          />
         )}
-        <SourceTiles
-          compact={items.length > 0}
-          onChoose={(source) => (source === 'camera' ? setShooting(true) : void tray.pick(source))}
-        />
         <LocationStatus capture={capture} />
         <TrayItems tray={tray} items={items} onSubmit={heldCount === 1 ? tray.send : undefined} />
         {others.length > 0 && <EvidenceCard jobId={job.id} items={others} />}

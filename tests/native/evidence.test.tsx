@@ -6,7 +6,7 @@ import { Linking, Platform } from 'react-native';
 import sharp from 'sharp';
 import { addEvidence, hashOf, storedEvidence } from '../support/evidence';
 import { expectedOf, HEICS, PDFS, PHOTOS, resultOf } from '../support/evidenceSamples';
-import { assignedJob, COURTHOUSE } from '../support/firm';
+import { act, assignedJob, COURTHOUSE } from '../support/firm';
 import { cornersOf, cornersPicture, heicStart, pdfOfSize, southWest, UPRIGHT_CORNERS } from '../support/pictures';
 import { hasSamples, samplePath } from '../support/samples';
 import { media } from './support/media';
@@ -159,6 +159,18 @@ test('a PDF goes unchanged under its own name, and one over the limit is refused
   await press('Send 1 item');
   expect(screen.getByText('A file can be at most 25 MB.')).toBeOnTheScreen();
   expect(await arrived()).toMatchObject([{ source: 'file', fileName: pdf.name, sha256: hashOf(pdf.bytes) }]);
+});
+
+test('a job that is cancelled under the open screen offers nothing more, and what was added arrives late', async () => {
+  openAddEvidence();
+  await choose('File', [{ name: 'Summons.pdf', bytes: pdfOfSize(5000) }]);
+  await screen.findByText('Saved on this device');
+  await act(world.firm.dispatcher, job, 'cancel', 'Settled');
+  await phone.load('@/services/queryCache').queryClient.invalidateQueries();
+  await screen.findByText('This job has just been closed');
+  expect(screen.queryByLabelText('Camera')).toBeNull();
+  await press('Send 1 item');
+  expect(await arrived()).toMatchObject([{ fileName: 'Summons.pdf', late: true }]);
 });
 
 test('the viewer hands the very file to the share sheet, never a login page, and keeps none past the session', async () => {
