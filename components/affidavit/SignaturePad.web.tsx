@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import Pad from 'signature_pad';
 import { strokesOf } from '@/domain/affidavitSignature';
 import { useTheme } from '@/hooks/theme';
@@ -7,14 +7,14 @@ import type { SignaturePadProps } from './SignaturePad.types';
 export function SignaturePad({ onStrokeStart, onChange }: SignaturePadProps): ReactElement {
   const { ink } = useTheme().colors;
   const canvasRef = useRef<HTMLCanvasElement>(null);
-  const started = useEffectEvent(onStrokeStart);
-  const changed = useEffectEvent(onChange);
+  const listeners = useRef({ onStrokeStart, onChange });
+  useEffect(() => void (listeners.current = { onStrokeStart, onChange }));
 
   useEffect(() => {
     const canvas = canvasRef.current!;
     const pad = new Pad(canvas, { penColor: ink, minDistance: 2, throttle: 0 });
-    pad.addEventListener('beginStroke', () => started());
-    pad.addEventListener('endStroke', () => changed(strokesOf(pad.toData())));
+    pad.addEventListener('beginStroke', () => listeners.current.onStrokeStart());
+    pad.addEventListener('endStroke', () => listeners.current.onChange(strokesOf(pad.toData())));
     // Setting a canvas's size wipes it.
     const sizing = new ResizeObserver(() => {
       canvas.width = canvas.clientWidth * devicePixelRatio;
