@@ -4,7 +4,7 @@ import { expect, test } from './support/test';
 import { moveTo, tourEveryScreen } from './support/tour';
 import { furnish, stopsFor } from './support/tourStops';
 import { AWKWARD_TEXT } from '@/tests/support/chat';
-import { buildFirm } from '@/tests/support/firm';
+import { buildFirm, createJob } from '@/tests/support/firm';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 const ABOVE_KEYBOARD = { width: 320, height: 308 };
@@ -73,6 +73,20 @@ test('every screen says that it is loading, cut off or refused, and tries again'
     await expect(page.getByText('Wait a minute.'), file).toBeVisible();
     await expect(page.getByText(/Nothing unread|^0 jobs|^No \w+ yet/), file).toHaveCount(0);
   }
+});
+
+test('a map that has been touched draws the pins that a larger window brings into view', async ({ firm, open }) => {
+  await createJob(firm.dispatcher);
+  await createJob(firm.dispatcher, { address: 'Worcester, MA' });
+  const page = await open(firm.dispatcher, { viewport: DESKTOP });
+  const pins = page.getByTestId('map').getByRole('button', { name: 'Jordan Marlow' });
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(pins).toHaveCount(2);
+  await page.getByTestId('map').click();
+  await page.setViewportSize(SMALL_PHONE);
+  await expect(pins).toHaveCount(0);
+  await page.setViewportSize(DESKTOP);
+  await expect(pins).toHaveCount(2);
 });
 
 test('those checks find faults that are put there for them', async ({ page }) => {

@@ -1,4 +1,14 @@
-import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { MapEngine } from '@/components/map/MapEngine';
 import { IconButton } from '@/components/ui/IconButton';
@@ -71,6 +81,10 @@ function SizedMap({ ref, size, covered = UNCOVERED, ...props }: Props & { size: 
   const framed = useMemo(() => ({ lat, lng, zoom }), [lat, lng, zoom]);
   const [chosen, setChosen] = useState<MapCamera>();
   const seen = useRef(framed);
+
+  // An engine reports a resize before the new size is known here.
+  const resized = useEffectEvent(() => props.onMove?.(seen.current, size));
+  useEffect(() => resized(), [size]);
 
   useImperativeHandle(ref, () => ({
     show(points, minZoom = ZOOM.min) {
