@@ -54,6 +54,7 @@ module.exports = defineConfig([
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
+  { rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' } },
   ...layerRules,
   {
     files: ['{app,components,hooks,services,utils,constants,domain}/**/*.{ts,tsx}'],
