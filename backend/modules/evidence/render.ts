@@ -1,7 +1,7 @@
 /** Draws thumbnails and stamps. sharp and fontkit are large, so they load when the first picture is asked for. */
 import type { Font } from 'fontkit';
 import { createRequire } from 'node:module';
-import type { Sharp } from 'sharp';
+import type { OverlayOptions, Sharp } from 'sharp';
 import { fitWithin, type Size } from '@/domain/imageHeader';
 import { LIMITS } from '@/domain/limits';
 
@@ -30,8 +30,12 @@ export async function drawThumbnail(original: Buffer): Promise<Buffer> {
   return (await upright(original, THUMBNAIL_PX)).picture.jpeg({ quality: 75 }).toBuffer();
 }
 
-/** An SVG of the letters' outlines, so that it needs none of the system's fonts. A line too long is narrowed. */
-async function drawBand(lines: string[], width: number): Promise<{ svg: Buffer; height: number }> {
+/** Each line is an SVG of its letters' outlines, which needs none of the system's fonts. One too long is narrowed. */
+async function drawBand(
+  lines: string[],
+  width: number,
+  top: number,
+): Promise<{ rows: OverlayOptions[]; height: number }> {
   const { openSync } = await import('fontkit');
   const font = (stampFont ??= openSync(createRequire(import.meta.url).resolve(FONT_FILE)) as Font);
   const size = Math.round(width / 36);
@@ -46,21 +50,24 @@ async function drawBand(lines: string[], width: number): Promise<{ svg: Buffer; 
       advance += positions[at]!.xAdvance;
     }
     const across = Math.min(scale, (width - 2 * size) / advance);
-    const baseline = leading * (row + 1) + size / 8;
-    return `<path fill="white" transform="matrix(${across} 0 0 ${-scale} ${size} ${baseline})" d="${outline}"/>`;
+    const path = `<path fill="white" transform="matrix(${across} 0 0 ${-scale} ${size} ${size})" d="${outline}"/>`;
+    const input = Buffer.from(`<svg width="${size + Math.ceil(advance * across)}" height="${leading}">${path}</svg>`);
+    return { input, left: 0, top: top + Math.round(size * 0.6) + leading * row };
   });
-  return { svg: Buffer.from(`<svg width="${width}" height="${height}">${rows.join('')}</svg>`), height };
+  return { rows, height };
 }
 
 /** The words go on a band beneath the photo, so that they hide none of it. */
 export async function drawStamp(original: Buffer, lines: string[]): Promise<Buffer> {
   const photo = await upright(original, LIMITS.photoEdgePx);
   const width = Math.max(photo.width, MIN_STAMP_WIDTH);
-  const { svg, height } = await drawBand(lines, width);
+  const { rows, height } = await drawBand(lines, width, photo.height);
   const left = Math.floor((width - photo.width) / 2);
   const stamped = photo.picture
     .extend({ left, right: width - photo.width - left, bottom: height, background: 'black' })
-    .composite([{ input: svg, left: 0, top: photo.height }]);
-  // Optimised coding holds the whole picture in memory, and a proof packet draws hundreds in a row.
-  return stamped.jpeg({ quality: 88, optimiseCoding: false }).toBuffer();
+    .composite(rows);
+  // A proof packet draws hundreds in a row. Optimised coding would hold each whole in memory, and the result of
+  // `toBuffer` is freed much later than a plain array.
+  const { data } = await stamped.jpeg({ quality: 88, optimiseCoding: false }).toUint8Array();
+  return Buffer.from(data.buffer, data.byteOffset, data.length);
 }
