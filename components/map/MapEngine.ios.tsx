@@ -31,7 +31,6 @@ export function MapEngine({ scene, camera, size, covered, onEvent }: EngineProps
     map.current?.animateToRegion(regionOf(target, size), scene.animated ? MOVE_MS : 0);
     onEvent({ type: 'moved', camera: target });
   });
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- The rule predates effect events.
   useEffect(() => goTo(camera), [camera]);
 
   // MapKit stacks overlays in the order of their adding, so each is added again whenever one beneath it is.

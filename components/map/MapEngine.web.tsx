@@ -20,7 +20,6 @@ export function MapEngine({ scene, camera, onEvent }: EngineProps): ReactElement
         (opened) => opened.close(),
         () => undefined,
       );
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- The rule predates effect events.
   }, []);
   useEffect(() => map?.obey({ scene }), [map, scene]);
   useEffect(() => map?.obey({ camera }), [map, camera]);

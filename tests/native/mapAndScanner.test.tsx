@@ -5,6 +5,7 @@ import { assignedJob } from '../support/firm';
 import { cornersPicture } from '../support/pictures';
 import { media } from './support/media';
 import { phone, until } from './support/phone';
+import { press } from './support/press';
 import { withServer } from './support/server';
 import { loadedPage } from './support/webView';
 import { PAGE_READY } from '@/utils/pageBridge';
@@ -57,7 +58,7 @@ test('offline, a mismatch is saved once confirmed, also when the system has ende
   phone.goOffline();
 
   const isAsked = (page) => page.scripts.some((script) => script.includes('data:image/jpeg;base64,/9j/'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Scan', disabled: false }));
+  await press('Scan');
   await until(() => isAsked(first));
   first.props.onRenderProcessGone();
   await until(() => loadedPage('zxing') !== first);
