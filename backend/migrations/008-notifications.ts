@@ -22,6 +22,7 @@ export const up: Migration = async ({ db: { schema }, orderedText }) => {
   await index('notificationsInOrder').columns(['userId', 'sortKey']).execute();
   await index('notificationsUnread').columns(['userId', 'sortKey']).where(sql.ref('readAt'), 'is', null).execute();
   await index('notificationsByConversation').columns(['conversationId', 'userId']).execute();
+  await index('notificationsByJob').columns(['jobId', 'userId', 'readAt']).execute();
 
   await schema
     .createTable('dueSoonSent')

@@ -7,7 +7,6 @@ import { searchJobs, type JobSelection } from './search';
 import { visibleJob, visibleTo } from '@/backend/core/access';
 import type { Context, Member } from '@/backend/core/context';
 import { toPage } from '@/backend/core/paging';
-import { prepared } from '@/backend/core/prepared';
 import type { Db, JobRow, UserRow } from '@/backend/core/schema';
 import type { Page } from '@/domain/fields';
 import type { HistoryEntry } from '@/domain/history';
