@@ -10,10 +10,10 @@ export function durableStore(name: string): UseStore {
     return promisifyRequest(request);
   }
 
-  return async (mode, use) => {
+  return async (mode, work) => {
     try {
       const database = await (opened ??= open());
-      return await use(database.transaction(name, mode, { durability: 'strict' }).objectStore(name));
+      return await work(database.transaction(name, mode, { durability: 'strict' }).objectStore(name));
     } catch (error) {
       // Safari drops the connection of a tab that was in the background.
       opened = undefined;

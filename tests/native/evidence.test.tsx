@@ -12,6 +12,7 @@ import { hasSamples, samplePath } from '../support/samples';
 import { media } from './support/media';
 import { allSent, keptFiles, outboxView } from './support/outbox';
 import { phone, until } from './support/phone';
+import { press } from './support/press';
 import { withServer } from './support/server';
 import { LIMITS } from '@/domain/limits';
 
@@ -24,13 +25,6 @@ beforeEach(async () => {
   await phone.resume(world.server, world.firm.server);
   media.scene = await cornersPicture({ width: 90, height: 60 });
 });
-
-/** A button takes touches only an effect after it is drawn as enabled. */
-async function press(name) {
-  const button = () => screen.getByRole('button', { name });
-  await until(() => button().props.onStartShouldSetResponder());
-  fireEvent.press(button());
-}
 
 const isStored = (words) => until(() => [...phone.storage.values()].some((text) => text.includes(words)));
 const isLocated = () => until(() => outboxView().unsent[0].input.lat === COURTHOUSE.lat);

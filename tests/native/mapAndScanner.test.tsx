@@ -12,13 +12,6 @@ import { PAGE_READY } from '@/utils/pageBridge';
 
 const world = withServer();
 
-// react-native-modal uses InteractionManager, whose deprecation React Native announces at the first look only.
-beforeAll(() => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
-  void phone.load('react-native').InteractionManager;
-  warn.mockRestore();
-});
-
 async function pressPin(job) {
   if (Platform.OS === 'ios') {
     const layers = () => screen.UNSAFE_getAllByType('UrlTile' as any).map(({ props }) => props.urlTemplate);

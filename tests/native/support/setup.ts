@@ -52,5 +52,10 @@ Object.assign(globalThis, {
 });
 configure({ asyncUtilTimeout: 30_000 });
 
+// react-native-modal uses InteractionManager, whose deprecation React Native announces at the first look only.
+const warn = jest.spyOn(console, 'warn').mockImplementation();
+void phone.load('react-native').InteractionManager;
+warn.mockRestore();
+
 system.resetSystem();
 afterEach(() => phone.reset());
