@@ -48,7 +48,9 @@ test('a job is overdue from the day after its due date, until it is closed', () 
   expect(overdue('2027-01-05')).toEqual(['Unassigned', 'Assigned', 'Accepted', 'InProgress', 'Served', 'NonServed']);
   expect(overdue('2027-01-06')).toEqual([]);
   expect(
-    ['2026-12-31', '2027-01-01', '2026-12-01', '2027-02-01'].map((dueDate) => dueText({ dueDate }, '2026-12-31')),
+    ['2026-12-31', '2027-01-01', '2026-12-01', '2027-02-01'].map((dueDate) =>
+      dueText({ dueDate, status: 'Assigned' }, '2026-12-31'),
+    ),
   ).toEqual(['Due today', 'Due tomorrow', 'Due Dec 1', 'Due Feb 1, 2027']);
 });
 
