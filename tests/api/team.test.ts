@@ -140,3 +140,11 @@ test('a deleted account leaves the list, its invite and its sub-servers behind',
     await server.ctx.db.selectFrom('invites').select('id').where('email', '=', firm.server.email).execute(),
   ).toEqual([]);
 });
+
+test('a server can undo their own deactivation of a sub-server, but not a dispatcher’s', async () => {
+  await edit(firm.server, firm.subServer, { active: false });
+  expect((await edit(firm.server, firm.subServer, { active: true })).body.active).toBe(true);
+  await edit(firm.dispatcher, firm.subServer, { active: false });
+  expect((await edit(firm.server, firm.subServer, { active: true })).status).toBe(403);
+  expect((await edit(firm.dispatcher, firm.subServer, { active: true })).body.active).toBe(true);
+});

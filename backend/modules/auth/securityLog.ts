@@ -29,6 +29,11 @@ export async function logSecurityEvent({ db, now }: Tx, event: NewSecurityEvent)
     .execute();
 }
 
+export async function whoDeactivated(db: Db, userId: string): Promise<string | null | undefined> {
+  const events = db.selectFrom('securityEvents').select('byUserId').where('userId', '=', userId);
+  return (await events.where('type', '=', 'deactivated').orderBy('id', 'desc').limit(1).executeTakeFirst())?.byUserId;
+}
+
 /** Newest first: one person's events, or those of everyone in an organization. */
 export async function readSecurityLog(
   db: Db,

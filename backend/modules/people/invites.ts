@@ -41,7 +41,7 @@ async function requireNewcomer(tx: Tx, orgId: string, email: string): Promise<vo
   if (!member) return;
   const message = member.active
     ? 'That person is already on the team.'
-    : 'That person was deactivated. Their server or a dispatcher can reactivate them.';
+    : 'That person was deactivated. Whoever did that, or a dispatcher, can reactivate them.';
   throw new AppError('ruleViolated', message, { fields: { email: message } });
 }
 

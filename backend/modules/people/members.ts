@@ -1,4 +1,4 @@
-import { logSecurityEvent } from '../auth/securityLog';
+import { logSecurityEvent, whoDeactivated } from '../auth/securityLog';
 import { endSessionsOf } from '../auth/sessions';
 import { releaseSubServers, setStanding, type Standing } from './standing';
 import { findMember, lockTeamAs, requireParent, tellTeam, toUser } from './team';
@@ -68,6 +68,9 @@ export async function editMember(tx: Tx, actor: Caller, id: string, edit: Member
   if (!canManage(actor, member)) throw new AppError('forbidden');
   if (actor.role !== 'dispatcher' && (edit.role !== undefined || edit.parentServerId !== undefined)) {
     throw new AppError('forbidden', 'Roles are set by a dispatcher.');
+  }
+  if (actor.role !== 'dispatcher' && edit.active && !member.active && (await whoDeactivated(tx.db, id)) !== actor.id) {
+    throw new AppError('forbidden', 'You did not deactivate them, so only a dispatcher can reactivate them.');
   }
 
   const standing = await standingAfter(tx.db, member, edit);
