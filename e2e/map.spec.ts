@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { readyForOffline } from './support/offline';
 import { expect, test } from './support/test';
 import { assign, assignedJob, createJob } from '@/tests/support/firm';
 
@@ -72,7 +73,7 @@ test('offline, a map that was never opened shows the bundled tiles and the saved
   await assignedJob(firm);
   const page = await open(firm.server);
   await expect(page.getByTestId('job-card')).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await readyForOffline(page, 1);
   await page.context().setOffline(true);
   await page.reload();
   await expect(page.getByText(/^Offline/).first()).toBeVisible();

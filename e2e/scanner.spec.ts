@@ -1,4 +1,5 @@
 import { samplePhotos, sheetWith, test } from './support/barcodes';
+import { readyForOffline } from './support/offline';
 import { expect } from './support/test';
 import { act, assignedJob } from '@/tests/support/firm';
 import { hasSamples } from '@/tests/support/samples';
@@ -22,7 +23,7 @@ test('offline from a cold start, it asks for a retry, picks the expected code of
 }) => {
   const { job, page, stored } = await openScanner({ firm, open }, { expectedBarcode: '24/CV/A1' });
   await expect(page.getByText('Expecting 24/CV/A1')).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await readyForOffline(page, 1);
   await page.context().setOffline(true);
   await page.reload();
 
