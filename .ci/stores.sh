@@ -34,7 +34,7 @@ start_stores() {
 }
 
 stop_stores() {
-  [ -z "${bucket_pid:-}" ] || kill -9 "$bucket_pid"
+  [ -z "${bucket_pid:-}" ] || { disown "$bucket_pid"; kill -9 "$bucket_pid"; }
   as_database_owner "$postgres_bin/pg_ctl" stop --silent -D "$stores/postgres" -m immediate
   rm -rf "$stores"
 }
