@@ -1,7 +1,7 @@
 /** Attempts, scans and evidence as the server answers with them. */
 import * as z from 'zod';
 import { FILE_TYPES } from './limits';
-import { CAPTURE_KINDS, EVIDENCE_SOURCES, FLAGS, NO_LOCATION_CAUSES, OUTCOMES, PIN_PRECISIONS } from './vocabulary';
+import { CAPTURE_KINDS, EVIDENCE_SOURCES, FLAGS, NO_LOCATION_CAUSES, OUTCOMES } from './vocabulary';
 
 const text = z.string().nullable();
 const number = z.number().nullable();
@@ -83,15 +83,7 @@ export const ownLocationRecord = locationRecord.extend({
   exifLat: number,
   exifLng: number,
   /** Null once the user can no longer see the job. */
-  job: z
-    .object({
-      caseNumber: z.string(),
-      recipientName: z.string(),
-      lat: number,
-      lng: number,
-      pinPrecision: z.enum(PIN_PRECISIONS).nullable(),
-    })
-    .nullable(),
+  job: z.object({ caseNumber: z.string(), recipientName: z.string() }).nullable(),
 });
 export type OwnLocation = z.infer<typeof ownLocationRecord>;
 

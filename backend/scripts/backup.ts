@@ -1,7 +1,9 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { OperatorError, readConfig, type Config } from '../core/config';
+import { SECRETS_KEY } from '../core/keys';
 import { openStores, type Stores } from '../core/openContext';
 import { sqlitePath } from '../core/sqlite';
+import type { Manifest } from '../modules/backup/format';
 import { openBackup } from '../modules/backup/read';
 import { restoreBackup } from '../modules/backup/restore';
 import { writeBackup } from '../modules/backup/write';
@@ -18,6 +20,9 @@ async function withStores<Result>(config: Config, work: (stores: Stores) => Prom
   return work(stores).finally(() => stores.database.close());
 }
 
+const contentsOf = ({ files }: Manifest): string =>
+  `the database and ${countOf(files.filter(({ key }) => key !== SECRETS_KEY).length, 'file')}`;
+
 export async function backupCommand(args: string[]): Promise<number> {
   const target = fileArgument('backup', args);
   const config = readConfig(process.env);
@@ -25,7 +30,7 @@ export async function backupCommand(args: string[]): Promise<number> {
     throw new OperatorError(`There is no database in DATA_DIR (${config.dataDir}).`);
   }
   const { manifest, damaged } = await withStores(config, (stores) => writeBackup(stores, target));
-  console.log(`Wrote ${target}: the database and ${countOf(manifest.files.length, 'file')}. It holds the server's keys; guard it.`);
+  console.log(`Wrote ${target}: ${contentsOf(manifest)}. It holds the server's keys; guard it.`);
   for (const key of damaged) console.error(`The stored file ${key} is missing or does not match its hash.`);
   return damaged.length > 0 ? 1 : 0;
 }
@@ -33,13 +38,16 @@ export async function backupCommand(args: string[]): Promise<number> {
 export async function restoreCommand(args: string[]): Promise<number> {
   const source = fileArgument('restore', args);
   const config = readConfig(process.env);
-  const contents = existsSync(config.dataDir) ? readdirSync(config.dataDir, { recursive: true, withFileTypes: true }) : [];
+  const contents = existsSync(config.dataDir)
+    ? readdirSync(config.dataDir, { recursive: true, withFileTypes: true })
+    : [];
   if (contents.some((entry) => !entry.isDirectory())) {
     throw new OperatorError(`DATA_DIR (${config.dataDir}) is in use. Restore needs an empty folder.`);
   }
   const backup = await openBackup(source);
   await withStores(config, (stores) => restoreBackup(stores, backup)).finally(backup.close);
-  const { createdAt, files } = backup.manifest;
-  console.log(`Restored the backup of ${createdAt}: the database and ${countOf(files.length, 'file')}, every hash checked.`);
+  console.log(
+    `Restored the backup of ${backup.manifest.createdAt}: ${contentsOf(backup.manifest)}, every hash checked.`,
+  );
   return 0;
 }

@@ -38,7 +38,7 @@ export async function listOwnLocations(
   if (rows.length === 0) return { items: [], nextCursor: null };
   const jobs = await db
     .selectFrom('jobs')
-    .select(['id', 'caseNumber', 'recipientName', 'lat', 'lng', 'pinPrecision', 'orgId', 'teamId', 'assigneeId'])
+    .select(['id', 'caseNumber', 'recipientName', 'orgId', 'teamId', 'assigneeId'])
     .where('id', 'in', [...new Set(rows.map(({ jobId }) => jobId))])
     .execute();
   const visible = new Map(
