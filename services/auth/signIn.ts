@@ -20,10 +20,10 @@ const stored = slot<AwaitedCode>(
 
 export const awaitedCodeStore = createStore<{ awaited?: AwaitedCode | null }>(() => ({}));
 
-function setAwaited(awaited: AwaitedCode | null): void {
+async function setAwaited(awaited: AwaitedCode | null): Promise<void> {
   awaitedCodeStore.setState({ awaited });
   // At worst the user asks for another code.
-  stored.write(awaited).catch(() => undefined);
+  await stored.write(awaited).catch(() => undefined);
 }
 
 void stored
@@ -32,13 +32,13 @@ void stored
   .then((read) => awaitedCodeStore.setState(({ awaited = read }) => ({ awaited })));
 
 sessionStore.subscribe(({ user }) => {
-  if (user && awaitedCodeStore.getState().awaited) setAwaited(null);
+  if (user && awaitedCodeStore.getState().awaited) void setAwaited(null);
 });
 
 export async function requestCode(email: string): Promise<AwaitedCode> {
   await api.anonymous('POST', '/auth/start', { email });
   const awaited = { email, sentAt: Date.now() };
-  if (!sessionStore.getState().user) setAwaited(awaited);
+  if (!sessionStore.getState().user) await setAwaited(awaited);
   return awaited;
 }
 
