@@ -8,7 +8,20 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import path from 'node:path';
 
 const SHARED = ['package-lock.json', 'domain', 'scripts'];
-const APP = ['app', 'assets', 'components', 'constants', 'hooks', 'public', 'services', 'utils', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
+const APP = [
+  'app',
+  'assets',
+  'components',
+  'constants',
+  'hooks',
+  'public',
+  'services',
+  'utils',
+  'index.ts',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+];
 
 const STEPS = {
   // npm runs `prepare` after installing. This run builds what it was asked for, and that one nothing.
@@ -22,7 +35,11 @@ function digestOf(inputs) {
   const hash = createHash('sha256');
   const files = inputs
     .filter(existsSync)
-    .flatMap((input) => (statSync(input).isDirectory() ? readdirSync(input, { recursive: true }).map((name) => path.join(input, name)) : input))
+    .flatMap((input) =>
+      statSync(input).isDirectory()
+        ? readdirSync(input, { recursive: true }).map((name) => path.join(input, name))
+        : input,
+    )
     .filter((file) => statSync(file).isFile());
   for (const file of files.sort()) hash.update(file).update(readFileSync(file));
   return hash.digest('hex');

@@ -36,7 +36,12 @@ async function* asLines(rows: AsyncIterable<unknown>): AsyncIterable<Buffer> {
 }
 
 /** Gives null if a file was deleted after the snapshot began. A later snapshot then has only the newer files to copy. */
-async function copySnapshot({ database, storage }: Stores, db: Db, add: AddEntry, copied: Map<string, Digest>): Promise<BackupResult | null> {
+async function copySnapshot(
+  { database, storage }: Stores,
+  db: Db,
+  add: AddEntry,
+  copied: Map<string, Digest>,
+): Promise<BackupResult | null> {
   const registered = await db.selectFrom('files').select(['key', 'sha256']).execute();
   const files: Manifest['files'] = [];
   const damaged: string[] = [];
@@ -46,8 +51,12 @@ async function copySnapshot({ database, storage }: Stores, db: Db, add: AddEntry
     if (stream) copied.set(key, await add(fileEntry(key), stream, false));
     const digest = copied.get(key);
     if (digest) files.push({ key, ...digest });
-    else if (!sha256) throw new OperatorError('The server’s keys are not in DATA_DIR or S3_URL. Use the settings that the server runs with.');
-    else if (!(await database.db.selectFrom('files').select('key').where('key', '=', key).executeTakeFirst())) outdated = true;
+    else if (!sha256)
+      throw new OperatorError(
+        'The server’s keys are not in DATA_DIR or S3_URL. Use the settings that the server runs with.',
+      );
+    else if (!(await database.db.selectFrom('files').select('key').where('key', '=', key).executeTakeFirst()))
+      outdated = true;
     if (sha256 && digest?.sha256 !== sha256) damaged.push(key);
   }
   if (outdated) return null;
@@ -57,7 +66,10 @@ async function copySnapshot({ database, storage }: Stores, db: Db, add: AddEntry
     tables.push({ name, ...(await add(tableEntry(name), asLines(database.rowsOf(db, name)), true)) });
   }
   const schemaVersion = Number(await readFact(db, 'schemaVersion'));
-  return { manifest: { format: BACKUP_FORMAT, createdAt: new Date().toISOString(), schemaVersion, tables, files }, damaged };
+  return {
+    manifest: { format: BACKUP_FORMAT, createdAt: new Date().toISOString(), schemaVersion, tables, files },
+    damaged,
+  };
 }
 
 /** Safe while servers run. `target` appears only once it is whole and on disk. */
@@ -71,7 +83,10 @@ export async function writeBackup(stores: Stores, target: string): Promise<Backu
   const add: AddEntry = async (name, source, compress) => {
     const entry = new PassThrough();
     zip.addReadStream(entry, name, { compress });
-    const digest = await digestOf(source, (chunk) => entry.write(chunk) || once(entry, 'drain', { signal: failure.signal }));
+    const digest = await digestOf(
+      source,
+      (chunk) => entry.write(chunk) || once(entry, 'drain', { signal: failure.signal }),
+    );
     entry.end();
     return digest;
   };
@@ -88,6 +103,8 @@ export async function writeBackup(stores: Stores, target: string): Promise<Backu
     return result;
   } catch (error) {
     await rm(partial, { force: true });
-    throw failure.signal.aborted ? new OperatorError(`Cannot write ${target}: ${failure.signal.reason.message}`) : error;
+    throw failure.signal.aborted
+      ? new OperatorError(`Cannot write ${target}: ${failure.signal.reason.message}`)
+      : error;
   }
 }
