@@ -1,4 +1,5 @@
 import { announce } from '../notifications/announce';
+import { lockUser } from '../people/team';
 import { lockForAction } from './guard';
 import { recordEvents, statusEvents } from './history';
 import { crewOf, dispatchersOf } from '@/backend/core/access';
@@ -49,13 +50,7 @@ export async function assignJob(
   input: { assigneeId: string; version: number },
 ): Promise<JobRow> {
   // Locked before the job, as a change of role or a deactivation does, so that neither misses the other.
-  const candidate = await tx.db
-    .updateTable('users')
-    .set((eb) => ({ active: eb.ref('active') }))
-    .where('id', '=', input.assigneeId)
-    .where('orgId', '=', actor.orgId)
-    .returning(['id', 'role', 'active', 'parentServerId'])
-    .executeTakeFirst();
+  const candidate = await lockUser(tx, { id: input.assigneeId, orgId: actor.orgId });
   const refusal = (detail: JobDetail): Refusal | null =>
     canHandBack(actor, detail, input.assigneeId) ? null : refusalOf(actor, detail, 'assign');
   const { job, detail } = await lockForAction(tx, actor, id, refusal, input.version);
